@@ -1,0 +1,6 @@
+// Replaces the native halves of third-party libraries. The app's own modules are never mocked.
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

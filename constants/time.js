@@ -1,0 +1,3 @@
+export const MS_PER_SECOND = 1000;
+export const SECONDS_PER_DAY = 86_400;
+export const MS_PER_DAY = SECONDS_PER_DAY * MS_PER_SECOND;

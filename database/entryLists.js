@@ -1,0 +1,2 @@
+/** Stored values of `entries.list`. */
+export const ENTRY_LIST = { followers: 0, following: 1, pending: 2 };

@@ -1,0 +1,10 @@
+/** Returns `enqueue(task)`, which starts `task` after every earlier task has settled. */
+export function createSerialQueue() {
+  let tail = Promise.resolve();
+  return function enqueue(task) {
+    const result = tail.then(task);
+    // The caller receives the rejection through `result`; it must not block later tasks.
+    tail = result.catch(() => {});
+    return result;
+  };
+}

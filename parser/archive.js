@@ -1,0 +1,117 @@
+import CRC32 from 'crc-32';
+// The package's entry point for Metro is the minified build, which patches/ does not change.
+import JSZip from 'jszip/dist/jszip';
+
+import { MAX_ENTRY_BYTES } from '../constants/importLimits';
+import { checkSizeLimit, ImportError } from './ImportError';
+
+/**
+ * @typedef {object} ArchiveEntry
+ * @property {string} directory Empty, or ends with a forward slash.
+ * @property {string} basename
+ * @property {number} size The declared uncompressed size in bytes.
+ * @property {number} crc32 The declared CRC32, as a signed integer.
+ * @property {Date} modifiedAt
+ * @property {object} zipObject
+ */
+
+function toArchiveEntry(zipObject) {
+  const path = zipObject.name.replace(/\\/g, '/');
+  const basenameIndex = path.lastIndexOf('/') + 1;
+  // JSZip has no public accessor for these two fields, and omits them for an empty entry.
+  const { uncompressedSize = 0, crc32 = 0 } = zipObject._data;
+  return {
+    directory: path.slice(0, basenameIndex),
+    basename: path.slice(basenameIndex),
+    // JSZip reads the unsigned field as a signed integer.
+    size: uncompressedSize >>> 0,
+    crc32,
+    modifiedAt: zipObject.date,
+    zipObject,
+  };
+}
+
+/**
+ * Lists the files of the ZIP in `bytes` without decompressing any. Entries that share a name are
+ * all listed.
+ *
+ * @returns {Promise<ArchiveEntry[]>}
+ */
+export async function listArchiveEntries(bytes) {
+  // JSZip's messages can quote an entry's path, which can hold a username.
+  const zip = await JSZip.loadAsync(bytes).catch(() => {
+    throw new ImportError('ARCHIVE_DAMAGED', 'the ZIP directory is unreadable');
+  });
+  const entries = [];
+  for (const lastObject of Object.values(zip.files)) {
+    for (let zipObject = lastObject; zipObject; zipObject = zipObject.replacedEntry) {
+      if (!zipObject.dir) entries.push(toArchiveEntry(zipObject));
+    }
+  }
+  return entries;
+}
+
+/** Calls `handleChunk` with each decompressed chunk of `entry`, and stops when it throws. */
+function streamEntry(entry, scheduler, handleChunk) {
+  return new Promise((resolve, reject) => {
+    const stream = entry.zipObject.internalStream('uint8array');
+    // pause() takes effect after the current compressed block, which can emit many more chunks.
+    let state = 'flowing';
+
+    function fail(error) {
+      state = 'failed';
+      stream.pause();
+      reject(error);
+    }
+
+    function resume() {
+      if (state === 'failed') return;
+      state = 'flowing';
+      stream.resume();
+    }
+
+    // An exception that escapes this listener is uncaught, because JSZip calls it from a timer.
+    function handleData(chunk) {
+      if (state === 'failed') return;
+      try {
+        handleChunk(chunk);
+      } catch (error) {
+        fail(error);
+      }
+      if (state === 'flowing' && scheduler.isSliceExpired()) {
+        state = 'paused';
+        stream.pause();
+        scheduler.yieldIfExpired().then(resume, fail);
+      }
+    }
+
+    stream
+      .on('data', handleData)
+      .on('error', () => fail(new ImportError('ARCHIVE_DAMAGED', `${entry.basename} is corrupt`)))
+      .on('end', resolve)
+      .resume();
+  });
+}
+
+/** Returns the UTF-8 text of `entry`, without a byte order mark, after verifying its CRC32. */
+export async function readEntryText(entry, scheduler) {
+  const decoder = new TextDecoder();
+  const textChunks = [];
+  let byteCount = 0;
+  let crc32 = 0;
+
+  await streamEntry(entry, scheduler, (chunk) => {
+    byteCount += chunk.length;
+    checkSizeLimit(entry.basename, byteCount, MAX_ENTRY_BYTES);
+    // An entry that exceeds its declared size is refused either way, so the excess is not kept.
+    if (byteCount > entry.size) return;
+    crc32 = CRC32.buf(chunk, crc32);
+    textChunks.push(decoder.decode(chunk, { stream: true }));
+  });
+
+  if (byteCount !== entry.size || crc32 !== entry.crc32) {
+    throw new ImportError('ARCHIVE_DAMAGED', `${entry.basename} fails its size or CRC32 check`);
+  }
+  textChunks.push(decoder.decode());
+  return textChunks.join('');
+}

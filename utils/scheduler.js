@@ -1,0 +1,23 @@
+import { throwIfAborted } from './abort';
+
+// Leaves part of a 16 ms frame for rendering and touch events.
+const TIME_SLICE_MS = 12;
+
+/** Shares the JavaScript thread between one long, abortable operation and the UI. */
+export function createScheduler(signal) {
+  let sliceStartTime = performance.now();
+
+  const isSliceExpired = () => performance.now() - sliceStartTime >= TIME_SLICE_MS;
+
+  /** Runs the event loop if the time slice has expired. Rejects once `signal` has aborted. */
+  async function yieldIfExpired() {
+    if (isSliceExpired()) {
+      // React Native's setImmediate is a microtask, which does not let the UI run.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartTime = performance.now();
+    }
+    throwIfAborted(signal);
+  }
+
+  return { isSliceExpired, yieldIfExpired };
+}

@@ -1,7 +1,6 @@
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.bothways';
-const ALTERNATE_ICON_NAMES = ['Daylight', 'Indigo', 'Lagoon'];
 
 const getIosIcon = (name) => `./assets/icons/ios/${name}.png`;
 
@@ -10,6 +9,12 @@ const getAdaptiveIcon = (name) => ({
   backgroundImage: `./assets/icons/android/${name}Background.png`,
   monochromeImage: './assets/icons/android/Monochrome.png',
 });
+
+const ALTERNATE_ICONS = ['Daylight', 'Indigo', 'Lagoon'].map((name) => ({
+  name,
+  ios: getIosIcon(name),
+  android: getAdaptiveIcon(name),
+}));
 
 module.exports = {
   name: 'Bothways',
@@ -35,11 +40,12 @@ module.exports = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
+  // Mods run in reverse order, so a plugin that corrects a library's output is listed before it.
   plugins: [
     './plugins/withAndroidBackupExclusion',
     './plugins/withIosBackupExclusion',
-    // Mods run in reverse order of this list, so this entry precedes expo-notifications.
     './plugins/withoutPushEntitlement',
+    ['./plugins/withOpaqueAlternateIcons', ALTERNATE_ICONS],
     ['expo-notifications', { icon: './assets/icons/android/Notification.png', color: '#07707C' }],
     // A build from Xcode 27 crashes at launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -52,13 +58,6 @@ module.exports = {
         dark: { image: './assets/splash/Dark.png', backgroundColor: '#0E1116' },
       },
     ],
-    [
-      'expo-alternate-app-icons',
-      ALTERNATE_ICON_NAMES.map((name) => ({
-        name,
-        ios: getIosIcon(name),
-        android: getAdaptiveIcon(name),
-      })),
-    ],
+    ['expo-alternate-app-icons', ALTERNATE_ICONS],
   ],
 };

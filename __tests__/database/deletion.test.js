@@ -1,0 +1,124 @@
+import { deleteImport, deleteUserData } from '../../database/deletion';
+import { getCachedEntitlement, saveEntitlement } from '../../database/entitlement';
+import { unhideAccount } from '../../database/hiddenAccounts';
+import { getReadyImports } from '../../database/imports';
+import { getSettings, updateSettings } from '../../database/settings';
+import { OWNER, getHiddenSource, getSource, openTestDatabase } from './testDatabase';
+
+// Enough rows, inserted out of key order, to split and rebalance many B-tree pages.
+const ACCOUNT_COUNT = 3000;
+const COPRIME_STRIDE = 1237;
+
+const createUsernames = (prefix) =>
+  Array.from(
+    { length: ACCOUNT_COUNT },
+    (_, index) => `${prefix}${(index * COPRIME_STRIDE) % ACCOUNT_COUNT}`,
+  );
+
+const createList = (prefix) =>
+  Object.fromEntries(createUsernames(prefix).map((username, index) => [username, index + 1]));
+
+let testDatabase;
+let database;
+
+const countOccurrencesInFile = (text) =>
+  Buffer.from(testDatabase.connection.exportFile()).toString('latin1').split(text).length - 1;
+
+beforeEach(async () => {
+  testDatabase = await openTestDatabase();
+  ({ database } = testDatabase);
+});
+
+test('a stored username is readable in the database file', async () => {
+  await testDatabase.storeImport({ following: { 'stored.account': 1 } });
+  expect(countOccurrencesInFile('stored.account')).toBeGreaterThan(0);
+});
+
+describe('deleteImport', () => {
+  test('leaves none of its usernames in the database file', async () => {
+    const [earlierImport] = await testDatabase.storeImportPair(
+      { followers: createList('erased.'), following: createList('erased.') },
+      { followers: createList('kept.') },
+    );
+    await deleteImport(database, earlierImport.key);
+    expect(countOccurrencesInFile('erased.')).toBe(0);
+  });
+
+  test('keeps the entries of other imports', async () => {
+    const [earlierImport, laterImport] = await testDatabase.storeImportPair(
+      { followers: { a: 1, b: 2 } },
+      { followers: { a: 1 } },
+    );
+    await deleteImport(database, earlierImport.key);
+    expect(await testDatabase.getUsernames(getSource('followers', laterImport))).toEqual(['a']);
+  });
+
+  test("keeps the owner's hidden accounts", async () => {
+    const { key } = await testDatabase.storeImport({ following: { a: 1 } });
+    await testDatabase.hideAccounts(['a']);
+    await deleteImport(database, key);
+    expect(await testDatabase.getUsernames(getHiddenSource())).toEqual(['a']);
+  });
+
+  test('keeps the selected owner while that owner has another import', async () => {
+    const [earlierImport] = await testDatabase.storeImportPair({}, {});
+    await deleteImport(database, earlierImport.key);
+    expect((await getSettings(database)).selectedOwner).toBe(OWNER);
+  });
+
+  test("clears the selected owner with that owner's last import", async () => {
+    const { key } = await testDatabase.storeImport();
+    await deleteImport(database, key);
+    expect((await getSettings(database)).selectedOwner).toBeNull();
+  });
+});
+
+describe('unhideAccount', () => {
+  test('leaves none of the unhidden usernames in the database file', async () => {
+    const usernames = createUsernames('account.');
+    await testDatabase.hideAccounts(
+      usernames.map((name, index) => name + (index % 2 ? '.erased' : '.kept')),
+    );
+    for (const username of await testDatabase.getUsernames(getHiddenSource(), {
+      search: '.erased',
+    })) {
+      await unhideAccount(database, { ownerUsername: OWNER, username });
+    }
+    expect(countOccurrencesInFile('.erased')).toBe(0);
+  });
+});
+
+describe('deleteUserData', () => {
+  test("leaves no username in the database file, the owner's included", async () => {
+    const ownerUsername = 'erased.owner';
+    await testDatabase.storeImport({ ownerUsername, followers: createList('erased.') });
+    await testDatabase.hideAccounts(['erased.hidden'], { ownerUsername });
+    await deleteUserData(database);
+    expect(countOccurrencesInFile('erased.')).toBe(0);
+  });
+
+  test('deletes every import', async () => {
+    await testDatabase.storeImportPair({}, {});
+    await deleteUserData(database);
+    expect(await getReadyImports(database)).toEqual([]);
+  });
+
+  test('restores the default settings', async () => {
+    const defaultSettings = await getSettings(database);
+    await updateSettings(database, { reminderEnabled: true, reminderDays: 14, iconName: 'Indigo' });
+    await deleteUserData(database);
+    expect(await getSettings(database)).toEqual(defaultSettings);
+  });
+
+  test('keeps the entitlement', async () => {
+    const entitlement = {
+      isPremium: true,
+      productId: 'yearly',
+      expiresAt: '2027-01-01T00:00:00.000Z',
+      lastCheckedAt: '2026-01-01T00:00:00.000Z',
+    };
+    await saveEntitlement(database, entitlement);
+    await deleteUserData(database);
+    expect(await getCachedEntitlement(database)).toEqual(entitlement);
+  });
+});

@@ -1,14 +1,15 @@
-import { generateEntryBatches, getSummaryParameters } from './importParameters';
+import { throwIfAborted } from '../utils/abort';
+import { BATCH_ROWS, generateEntryBatches, getSummaryParameters } from './importParameters';
 
 const MAX_NEWEST_TIMESTAMP_DIFFERENCE_SECONDS = 60;
 // Identical lists that were exported further apart are two exports with no change.
 const MAX_EXPORT_DATE_DIFFERENCE_DAYS = 1;
 
-async function containsEveryUsername(connection, importKey, parsedExport, scheduler) {
+async function containsEveryUsername(connection, importKey, parsedExport, signal) {
   for (const batch of generateEntryBatches(parsedExport)) {
-    await scheduler.yieldIfExpired();
+    throwIfAborted(signal);
     const missingRow = await connection.getFirstAsync(
-      `SELECT 1 FROM json_each($entries) AS parsed WHERE NOT EXISTS (
+      `SELECT 1 FROM ${BATCH_ROWS} AS parsed WHERE NOT EXISTS (
          SELECT 1 FROM entries
          WHERE import_key = $importKey AND list = $list AND username = parsed.key)`,
       { ...batch, $importKey: importKey },
@@ -19,10 +20,7 @@ async function containsEveryUsername(connection, importKey, parsedExport, schedu
 }
 
 /** Returns the id of the owner's ready import that holds the same export, or null. */
-export async function findDuplicateImportId(
-  connection,
-  { ownerUsername, parsedExport, scheduler },
-) {
+export async function findDuplicateImportId(connection, { ownerUsername, parsedExport, signal }) {
   const candidates = await connection.getAllAsync(
     `SELECT import_key, id FROM imports
      WHERE status = 'ready' AND owner_username = $ownerUsername
@@ -37,7 +35,7 @@ export async function findDuplicateImportId(
   );
   // The counts are equal, so containment proves that the lists are equal.
   for (const { import_key: importKey, id } of candidates) {
-    if (await containsEveryUsername(connection, importKey, parsedExport, scheduler)) return id;
+    if (await containsEveryUsername(connection, importKey, parsedExport, signal)) return id;
   }
   return null;
 }

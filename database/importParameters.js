@@ -3,21 +3,30 @@ import { ENTRY_LIST } from './entryLists';
 // One statement per batch avoids a native call per row, and keeps each JavaScript block short.
 const ENTRIES_PER_BATCH = 2500;
 
+/** The rows of a batch: `key` is the username and `value` is the timestamp. */
+export const BATCH_ROWS = 'json_each(CAST($entries AS TEXT))';
+
+// UTF-8 bytes reach SQLite in one copy, whereas each driver converts a string first.
+const encodeBatch = (list, members) => ({
+  $list: list,
+  $entries: new TextEncoder().encode(`{${members.join(',')}}`),
+});
+
 /**
- * Yields the entries of `parsedExport` as the statement parameters `{ $list, $entries }`.
- * `$entries` is a JSON object of timestamps by username, which `json_each` reads as `key` and
- * `value` without parsing each row again.
+ * Yields the entries of `parsedExport` as the parameters `{ $list, $entries }` of BATCH_ROWS. A
+ * batch is one JSON object, because SQLite would parse each row of an array of pairs again.
  */
 export function* generateEntryBatches(parsedExport) {
   for (const [listName, list] of Object.entries(ENTRY_LIST)) {
-    const timestamps = parsedExport[listName]?.timestamps ?? new Map();
-    const usernames = [...timestamps.keys()];
-    for (let index = 0; index < usernames.length; index += ENTRIES_PER_BATCH) {
-      const members = usernames
-        .slice(index, index + ENTRIES_PER_BATCH)
-        .map((username) => `${JSON.stringify(username)}:${timestamps.get(username)}`);
-      yield { $list: list, $entries: `{${members.join(',')}}` };
+    let members = [];
+    for (const [username, timestamp] of parsedExport[listName]?.timestamps ?? []) {
+      members.push(`${JSON.stringify(username)}:${timestamp}`);
+      if (members.length === ENTRIES_PER_BATCH) {
+        yield encodeBatch(list, members);
+        members = [];
+      }
     }
+    if (members.length > 0) yield encodeBatch(list, members);
   }
 }
 

@@ -1,6 +1,7 @@
+import { throwIfAborted } from '../utils/abort';
 import { ACCOUNT_SETS } from './accountSets';
 import { findDuplicateImportId } from './duplicateImports';
-import { generateEntryBatches, getSummaryParameters } from './importParameters';
+import { BATCH_ROWS, generateEntryBatches, getSummaryParameters } from './importParameters';
 
 /** Commits a 'parsing' row and returns its key. */
 export async function insertParsingImport(database, { id, importedAt, sourceFileName }) {
@@ -12,14 +13,14 @@ export async function insertParsingImport(database, { id, importedAt, sourceFile
   return lastInsertRowId;
 }
 
-async function insertEntries(connection, { importKey, parsedExport, scheduler }) {
+async function insertEntries(connection, { importKey, parsedExport, signal }) {
   for (const batch of generateEntryBatches(parsedExport)) {
     await connection.runAsync(
       `INSERT INTO entries (import_key, list, username, timestamp)
-       SELECT $importKey, $list, key, value FROM json_each($entries)`,
+       SELECT $importKey, $list, key, value FROM ${BATCH_ROWS}`,
       { ...batch, $importKey: importKey },
     );
-    await scheduler.yieldIfExpired();
+    throwIfAborted(signal);
   }
 }
 
@@ -54,7 +55,7 @@ async function markImportReady(connection, { importKey, ownerUsername, parsedExp
  * export is already stored, writes nothing and resolves to that import's id in `duplicateId`. The
  * lookup shares the transaction, so concurrent imports of one file cannot both be stored.
  *
- * @param {{ importKey: number, ownerUsername: string, parsedExport: object, scheduler: object }} newImport
+ * @param {{ importKey: number, ownerUsername: string, parsedExport: object, signal?: AbortSignal }} newImport
  */
 export function saveImport(database, newImport) {
   return database.transact(async (connection) => {

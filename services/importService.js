@@ -55,7 +55,8 @@ async function attemptCleanUp(cleanUp) {
 
 export function createImportService({ database, files, createId }) {
   // A separate function, so that the archive's bytes are unreachable once it returns.
-  async function readExport(pickedFile, scheduler, onProgress) {
+  async function readExport(pickedFile, signal, onProgress) {
+    const scheduler = createScheduler(signal);
     onProgress({ stage: 'unzipping' });
     const bytes = await readPickedFile(files, pickedFile, scheduler);
     return parseExport(bytes, { fileName: pickedFile.name, scheduler, onProgress });
@@ -64,11 +65,10 @@ export function createImportService({ database, files, createId }) {
   /** Takes a 'parsing' row to a result. Only a 'ready' result has changed the database. */
   async function runStages({ importId, importKey }, pickedFile, options) {
     const { signal, onProgress = () => {} } = options;
-    const scheduler = createScheduler(signal);
 
     let parsedExport;
     try {
-      parsedExport = await readExport(pickedFile, scheduler, onProgress);
+      parsedExport = await readExport(pickedFile, signal, onProgress);
     } catch (error) {
       return toErrorResult(error, 'ARCHIVE_DAMAGED');
     }
@@ -83,7 +83,7 @@ export function createImportService({ database, files, createId }) {
         importKey,
         ownerUsername,
         parsedExport,
-        scheduler,
+        signal,
       });
       return {
         status: duplicateId === null ? 'ready' : 'duplicate',

@@ -20,14 +20,22 @@ export async function openSqlJsConnection(fileBytes) {
     }
   }
 
+  // Prepared once, because expo-sqlite gets this value without a second statement per write.
+  let rowIdStatement = null;
+  function getLastInsertRowId() {
+    rowIdStatement ??= sqlite.prepare('SELECT last_insert_rowid()');
+    const [rowId] = rowIdStatement.get([]);
+    rowIdStatement.reset();
+    return rowId;
+  }
+
   const connection = {
     async execAsync(sql) {
       sqlite.exec(sql);
     },
     async runAsync(sql, parameters) {
       selectRows(sql, parameters);
-      const [{ rowId }] = selectRows('SELECT last_insert_rowid() AS rowId');
-      return { changes: sqlite.getRowsModified(), lastInsertRowId: rowId };
+      return { changes: sqlite.getRowsModified(), lastInsertRowId: getLastInsertRowId() };
     },
     async getAllAsync(sql, parameters) {
       return selectRows(sql, parameters);
@@ -50,7 +58,10 @@ export async function openSqlJsConnection(fileBytes) {
     },
 
     /** Not part of expo-sqlite. sql.js reopens the database here, which resets the pragmas. */
-    exportFile: () => sqlite.export(),
+    exportFile() {
+      rowIdStatement = null;
+      return sqlite.export();
+    },
   };
   return connection;
 }

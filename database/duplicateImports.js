@@ -1,41 +1,45 @@
-import { throwIfAborted } from '../utils/abort';
-import { BATCH_ROWS, generateEntryBatches, getSummaryParameters } from './importParameters';
-
 const MAX_NEWEST_TIMESTAMP_DIFFERENCE_SECONDS = 60;
 // Identical lists that were exported further apart are two exports with no change.
 const MAX_EXPORT_DATE_DIFFERENCE_DAYS = 1;
 
-async function containsEveryUsername(connection, importKey, parsedExport, signal) {
-  for (const batch of generateEntryBatches(parsedExport)) {
-    throwIfAborted(signal);
-    const missingRow = await connection.getFirstAsync(
-      `SELECT 1 FROM ${BATCH_ROWS} AS parsed WHERE NOT EXISTS (
-         SELECT 1 FROM entries
-         WHERE import_key = $importKey AND list = $list AND username = parsed.key)`,
-      { ...batch, $importKey: importKey },
-    );
-    if (missingRow !== null) return false;
+export class DuplicateImportError extends Error {
+  constructor(existingImportId) {
+    super(`import ${existingImportId} holds the same export`);
+    this.name = 'DuplicateImportError';
+    this.existingImportId = existingImportId;
   }
-  return true;
 }
 
-/** Returns the id of the owner's ready import that holds the same export, or null. */
-export async function findDuplicateImportId(connection, { ownerUsername, parsedExport, signal }) {
-  const candidates = await connection.getAllAsync(
-    `SELECT import_key, id FROM imports
-     WHERE status = 'ready' AND owner_username = $ownerUsername
-       AND follower_count = $followerCount AND following_count = $followingCount
-       AND pending_count IS $pendingCount
-       AND (newest_timestamp IS $newestTimestamp
-         OR abs(newest_timestamp - $newestTimestamp) <= ${MAX_NEWEST_TIMESTAMP_DIFFERENCE_SECONDS})
-       AND coalesce(abs(julianday(exported_on) - julianday($exportedOn)), 0)
-         <= ${MAX_EXPORT_DATE_DIFFERENCE_DAYS}
-     ORDER BY import_key DESC`,
-    getSummaryParameters(ownerUsername, parsedExport),
+/** The imports have equal counts, so an empty difference proves that their lists are equal. */
+async function haveSameUsernames(connection, importKey, otherKey) {
+  const differingRow = await connection.getFirstAsync(
+    `SELECT list, username FROM entries WHERE import_key = $importKey
+     EXCEPT
+     SELECT list, username FROM entries WHERE import_key = $otherKey
+     ORDER BY list, username LIMIT 1`,
+    { $importKey: importKey, $otherKey: otherKey },
   );
-  // The counts are equal, so containment proves that the lists are equal.
-  for (const { import_key: importKey, id } of candidates) {
-    if (await containsEveryUsername(connection, importKey, parsedExport, signal)) return id;
+  return differingRow === null;
+}
+
+/** Throws DuplicateImportError when another ready import holds the same export as `importKey`. */
+export async function throwIfDuplicate(connection, importKey) {
+  const candidates = await connection.getAllAsync(
+    `SELECT other.import_key, other.id FROM imports AS saved
+     JOIN imports AS other USING (owner_username, follower_count, following_count)
+     WHERE saved.import_key = $importKey AND other.import_key <> $importKey
+       AND other.status = 'ready'
+       AND other.pending_count IS saved.pending_count
+       AND (other.newest_timestamp IS saved.newest_timestamp
+         OR abs(other.newest_timestamp - saved.newest_timestamp)
+           <= ${MAX_NEWEST_TIMESTAMP_DIFFERENCE_SECONDS})
+       AND coalesce(abs(julianday(other.exported_on) - julianday(saved.exported_on)), 0)
+         <= ${MAX_EXPORT_DATE_DIFFERENCE_DAYS}
+     ORDER BY other.import_key DESC`,
+    { $importKey: importKey },
+  );
+  for (const { import_key: otherKey, id } of candidates) {
+    if (await haveSameUsernames(connection, importKey, otherKey))
+      throw new DuplicateImportError(id);
   }
-  return null;
 }

@@ -1,7 +1,9 @@
 import { throwIfAborted } from '../utils/abort';
 import { ACCOUNT_SETS } from './accountSets';
-import { findDuplicateImportId } from './duplicateImports';
-import { BATCH_ROWS, generateEntryBatches, getSummaryParameters } from './importParameters';
+import { throwIfDuplicate } from './duplicateImports';
+import { ENTRY_LIST } from './entryLists';
+
+const selectCount = (setName) => `(SELECT count(*) FROM (${ACCOUNT_SETS[setName]}))`;
 
 /** Commits a 'parsing' row and returns its key. */
 export async function insertParsingImport(database, { id, importedAt, sourceFileName }) {
@@ -13,19 +15,34 @@ export async function insertParsingImport(database, { id, importedAt, sourceFile
   return lastInsertRowId;
 }
 
+/** Inserts a batch per statement. A repeated username keeps its first date. */
 async function insertEntries(connection, { importKey, parsedExport, signal }) {
-  for (const batch of generateEntryBatches(parsedExport)) {
-    await connection.runAsync(
-      `INSERT INTO entries (import_key, list, username, timestamp)
-       SELECT $importKey, $list, key, value FROM ${BATCH_ROWS}`,
-      { ...batch, $importKey: importKey },
-    );
-    throwIfAborted(signal);
+  for (const [listName, list] of Object.entries(ENTRY_LIST)) {
+    for (const batch of parsedExport[listName]?.batches ?? []) {
+      throwIfAborted(signal);
+      // Bytes are bound with one copy, whereas a string is transcoded first. SQLite's grammar
+      // requires a WHERE clause between a SELECT and ON CONFLICT.
+      await connection.runAsync(
+        `INSERT INTO entries (import_key, list, username, timestamp)
+         SELECT $importKey, $list, key, value FROM json_each(CAST($batch AS TEXT)) WHERE true
+         ON CONFLICT DO UPDATE SET timestamp = excluded.timestamp WHERE timestamp IS NULL`,
+        { $importKey: importKey, $list: list, $batch: new TextEncoder().encode(batch) },
+      );
+    }
   }
 }
 
+async function storeEarliestFollower(connection, importKey) {
+  await connection.runAsync(
+    `UPDATE imports SET (earliest_follower_username, earliest_follower_timestamp) = (
+       SELECT username, timestamp FROM (${ACCOUNT_SETS.followers})
+       WHERE timestamp IS NOT NULL ORDER BY timestamp, username LIMIT 1)
+     WHERE import_key = $importKey`,
+    { $importKey: importKey },
+  );
+}
+
 async function markImportReady(connection, { importKey, ownerUsername, parsedExport }) {
-  const earliestFollower = parsedExport.followers.oldest;
   await connection.runAsync(
     `UPDATE imports SET
        status = 'ready',
@@ -33,41 +50,38 @@ async function markImportReady(connection, { importKey, ownerUsername, parsedExp
        exported_on = $exportedOn,
        newest_timestamp = $newestTimestamp,
        has_limited_date_range = $hasLimitedDateRange,
-       follower_count = $followerCount,
-       following_count = $followingCount,
-       pending_count = $pendingCount,
-       mutual_count = (SELECT count(*) FROM (${ACCOUNT_SETS.mutuals})),
-       earliest_follower_username = $earliestUsername,
-       earliest_follower_timestamp = $earliestTimestamp
+       follower_count = ${selectCount('followers')},
+       following_count = ${selectCount('following')},
+       pending_count = CASE WHEN $isPendingKnown THEN ${selectCount('pending')} END,
+       mutual_count = ${selectCount('mutuals')}
      WHERE import_key = $importKey`,
     {
-      ...getSummaryParameters(ownerUsername, parsedExport),
       $importKey: importKey,
+      $ownerUsername: ownerUsername,
+      $exportedOn: parsedExport.exportedOn,
+      $newestTimestamp: parsedExport.newestTimestamp,
       $hasLimitedDateRange: parsedExport.hasLimitedDateRange,
-      $earliestUsername: earliestFollower?.username ?? null,
-      $earliestTimestamp: earliestFollower?.timestamp ?? null,
+      $isPendingKnown: parsedExport.pending !== null,
     },
   );
 }
 
 /**
- * Stores the entries, marks the import 'ready' and selects its owner, in one transaction. When the
- * export is already stored, writes nothing and resolves to that import's id in `duplicateId`. The
- * lookup shares the transaction, so concurrent imports of one file cannot both be stored.
- *
- * @param {{ importKey: number, ownerUsername: string, parsedExport: object, signal?: AbortSignal }} newImport
+ * Stores the entries of `parsedExport`, marks the import 'ready' and selects its owner, in one
+ * transaction. It rolls back and rejects with DuplicateImportError when the export is already
+ * stored, so concurrent imports of one file cannot both succeed, and with AbortError when `signal`
+ * aborts before the commit.
  */
-export function saveImport(database, newImport) {
+export function saveImport(database, { importKey, ownerUsername, parsedExport, signal }) {
   return database.transact(async (connection) => {
-    const duplicateId = await findDuplicateImportId(connection, newImport);
-    if (duplicateId === null) {
-      await insertEntries(connection, newImport);
-      await markImportReady(connection, newImport);
-      await connection.runAsync('UPDATE settings SET selected_owner = $ownerUsername', {
-        $ownerUsername: newImport.ownerUsername,
-      });
-    }
-    return { duplicateId };
+    await insertEntries(connection, { importKey, parsedExport, signal });
+    await storeEarliestFollower(connection, importKey);
+    await markImportReady(connection, { importKey, ownerUsername, parsedExport });
+    await throwIfDuplicate(connection, importKey);
+    await connection.runAsync('UPDATE settings SET selected_owner = $ownerUsername', {
+      $ownerUsername: ownerUsername,
+    });
+    throwIfAborted(signal);
   });
 }
 

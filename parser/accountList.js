@@ -1,35 +1,36 @@
 import { createRecordReader, getRecords } from './records';
 
-const RECORDS_PER_SLICE_CHECK = 1000;
+// A batch is the unit of work between two yields, and of one INSERT.
+const RECORDS_PER_BATCH = 2000;
 
 /**
+ * Accounts are held as JSON text, which takes a third of the memory of a Map and which SQLite
+ * reads directly. A username can repeat; the database keeps one row for it.
+ *
  * @typedef {object} AccountList
- * @property {Map<string, number | null>} timestamps Epoch seconds by username.
- * @property {{ username: string, timestamp: number } | null} oldest Ties break by username.
+ * @property {string[]} batches JSON objects that map a username to epoch seconds or null.
+ * @property {number | null} oldestTimestamp
  * @property {number | null} newestTimestamp
  */
 
 /** @returns {AccountList} */
 export function createAccountList() {
-  return { timestamps: new Map(), oldest: null, newestTimestamp: null };
+  return { batches: [], oldestTimestamp: null, newestTimestamp: null };
 }
 
-/** A repeated username keeps its first date. Updating the extremes here saves a second pass. */
-function addAccount(list, account) {
-  const { username, timestamp } = account;
-  if (list.timestamps.get(username)) return;
-  list.timestamps.set(username, timestamp);
-  if (timestamp === null) return;
+function addBatch(list, accounts) {
+  const members = accounts.map(
+    ({ username, timestamp }) => `${JSON.stringify(username)}:${timestamp}`,
+  );
+  list.batches.push(`{${members.join(',')}}`);
 
-  const { oldest, newestTimestamp } = list;
-  if (
-    oldest === null ||
-    timestamp < oldest.timestamp ||
-    (timestamp === oldest.timestamp && username < oldest.username)
-  ) {
-    list.oldest = account;
+  for (const { timestamp } of accounts) {
+    if (timestamp === null) continue;
+    if (list.oldestTimestamp === null || timestamp < list.oldestTimestamp)
+      list.oldestTimestamp = timestamp;
+    if (list.newestTimestamp === null || timestamp > list.newestTimestamp)
+      list.newestTimestamp = timestamp;
   }
-  if (newestTimestamp === null || timestamp > newestTimestamp) list.newestTimestamp = timestamp;
 }
 
 /**
@@ -41,14 +42,20 @@ export async function addListFile(list, json, scheduler) {
   if (records === null) return false;
 
   const readRecord = createRecordReader(records);
-  let hasAccount = false;
-  for (let index = 0; index < records.length; index += 1) {
-    if (index % RECORDS_PER_SLICE_CHECK === 0) await scheduler.yieldIfExpired();
-    const account = readRecord(records[index]);
-    if (account !== null) {
-      addAccount(list, account);
-      hasAccount = true;
-    }
+  let accountCount = 0;
+  for (let index = 0; index < records.length; index += RECORDS_PER_BATCH) {
+    await scheduler.yieldIfExpired();
+    const accounts = records
+      .slice(index, index + RECORDS_PER_BATCH)
+      .map(readRecord)
+      .filter(Boolean);
+    addBatch(list, accounts);
+    accountCount += accounts.length;
   }
-  return hasAccount || records.length === 0;
+  return accountCount > 0 || records.length === 0;
+}
+
+/** Expands `list` to a Map of timestamps by username. Too slow for a long follower list. */
+export function getTimestampsByUsername(list) {
+  return new Map(list.batches.flatMap((batch) => Object.entries(JSON.parse(batch))));
 }

@@ -1,5 +1,6 @@
 import { MS_PER_SECOND, SECONDS_PER_DAY } from '../constants/time';
 import { toTimestamp } from '../utils/timestamps';
+import { getTimestampsByUsername } from './accountList';
 
 // Exports since December 2025 apply the date range only to followers.
 const MAX_CUT_FOLLOWERS_AGE_DAYS = 1100;
@@ -27,23 +28,25 @@ export function getPlausibleExportDate(modifiedAt, newestTimestamp) {
   return isPlausible ? modifiedAt.toISOString().split('T')[0] : null;
 }
 
+function countEntriesBefore(list, endTimestamp) {
+  const timestamps = [...getTimestampsByUsername(list).values()];
+  return timestamps.filter((timestamp) => timestamp !== null && timestamp < endTimestamp).length;
+}
+
 /** Infers whether the export was requested for less than "All time", which it does not record. */
 export function detectLimitedDateRange({ followers, following, exportedOn, newestTimestamp }) {
-  if (followers.oldest === null || following.oldest === null) return false;
+  if (followers.oldestTimestamp === null || following.oldestTimestamp === null) return false;
 
   const referenceTimestamp = exportedOn === null ? newestTimestamp : toTimestamp(exportedOn);
-  const getAgeDays = (list) => (referenceTimestamp - list.oldest.timestamp) / SECONDS_PER_DAY;
+  const getAgeDays = (list) => (referenceTimestamp - list.oldestTimestamp) / SECONDS_PER_DAY;
   const isOneYearOld = (list) =>
     getAgeDays(list) >= MIN_ONE_YEAR_AGE_DAYS && getAgeDays(list) <= MAX_ONE_YEAR_AGE_DAYS;
 
-  const followersStart = followers.oldest.timestamp;
-  const earlierFollows = [...following.timestamps.values()].filter(
-    (timestamp) => timestamp !== null && timestamp < followersStart,
-  );
+  const followersStart = followers.oldestTimestamp;
   const areFollowersCut =
     getAgeDays(followers) <= MAX_CUT_FOLLOWERS_AGE_DAYS &&
-    followersStart - following.oldest.timestamp >= MIN_FOLLOWING_LEAD_DAYS * SECONDS_PER_DAY &&
-    earlierFollows.length >= MIN_EARLIER_FOLLOW_COUNT;
+    followersStart - following.oldestTimestamp >= MIN_FOLLOWING_LEAD_DAYS * SECONDS_PER_DAY &&
+    countEntriesBefore(following, followersStart) >= MIN_EARLIER_FOLLOW_COUNT;
 
   return areFollowersCut || (isOneYearOld(followers) && isOneYearOld(following));
 }

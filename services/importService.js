@@ -1,3 +1,4 @@
+import { DuplicateImportError } from '../database/duplicateImports';
 import {
   deleteParsingImport,
   insertParsingImport,
@@ -7,7 +8,7 @@ import {
 } from '../database/importWrites';
 import { ImportError } from '../parser/ImportError';
 import { parseExport } from '../parser/parseExport';
-import { AbortError, runUntilAborted, throwIfAborted } from '../utils/abort';
+import { AbortError, runUntilAborted } from '../utils/abort';
 import { createScheduler } from '../utils/scheduler';
 import { toIsoDateTime } from '../utils/timestamps';
 import { readPickedFile } from './readPickedFile';
@@ -34,7 +35,7 @@ function toErrorResult(error, defaultErrorCode) {
 async function resolveOwner(parsedExport, { signal, confirmLimitedDateRange, requestOwner }) {
   const { followers, hasLimitedDateRange, profileUsername, suggestedUsername } = parsedExport;
   if (hasLimitedDateRange) {
-    const followersStartAt = toIsoDateTime(followers.oldest.timestamp);
+    const followersStartAt = toIsoDateTime(followers.oldestTimestamp);
     const isConfirmed = await runUntilAborted(
       () => confirmLimitedDateRange({ followersStartAt }),
       signal,
@@ -62,6 +63,16 @@ export function createImportService({ database, files, createId }) {
     return parseExport(bytes, { fileName: pickedFile.name, scheduler, onProgress });
   }
 
+  async function saveUnlessDuplicate(importId, newImport) {
+    try {
+      await saveImport(database, newImport);
+      return { status: 'ready', importId };
+    } catch (error) {
+      if (!(error instanceof DuplicateImportError)) throw error;
+      return { status: 'duplicate', importId: error.existingImportId };
+    }
+  }
+
   /** Takes a 'parsing' row to a result. Only a 'ready' result has changed the database. */
   async function runStages({ importId, importKey }, pickedFile, options) {
     const { signal, onProgress = () => {} } = options;
@@ -78,16 +89,14 @@ export function createImportService({ database, files, createId }) {
       if (ownerUsername === null) return { status: 'cancelled' };
 
       onProgress({ stage: 'saving' });
-      throwIfAborted(signal);
-      const { duplicateId } = await saveImport(database, {
+      const outcome = await saveUnlessDuplicate(importId, {
         importKey,
         ownerUsername,
         parsedExport,
         signal,
       });
       return {
-        status: duplicateId === null ? 'ready' : 'duplicate',
-        importId: duplicateId ?? importId,
+        ...outcome,
         ownerUsername,
         profileUsername: parsedExport.profileUsername,
         suggestedUsername: parsedExport.suggestedUsername,

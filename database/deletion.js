@@ -3,7 +3,7 @@
  * pages that stay in use; VACUUM removes those. It needs free disk space, and its failure does not
  * undo the committed delete, so it is not reported as a failed delete.
  */
-async function eraseDeletedRows(database) {
+export async function eraseDeletedRows(database) {
   await Promise.allSettled([database.vacuum(), database.truncateLog()]);
 }
 
@@ -13,8 +13,10 @@ export async function deleteImport(database, importKey) {
     await connection.runAsync('DELETE FROM imports WHERE import_key = $importKey', {
       $importKey: importKey,
     });
+    // The file name of a failed attempt can hold the same owner's username.
     await connection.execAsync(
-      `UPDATE settings SET selected_owner = NULL WHERE NOT EXISTS (
+      `UPDATE imports SET source_file_name = '' WHERE status = 'failed';
+       UPDATE settings SET selected_owner = NULL WHERE NOT EXISTS (
          SELECT 1 FROM imports WHERE status = 'ready' AND owner_username = selected_owner)`,
     );
   });

@@ -1,4 +1,6 @@
 import { toTimestamp } from '../utils/timestamps';
+import { eraseDeletedRows } from './deletion';
+import { ENTRY_LIST } from './entryLists';
 
 /**
  * Hides `username` unless the owner already has `limit` hidden accounts (null: no limit). The
@@ -29,7 +31,13 @@ export async function unhideAccount(database, { ownerUsername, username }) {
     'DELETE FROM hidden_accounts WHERE owner_username = $ownerUsername AND username = $username',
     { $ownerUsername: ownerUsername, $username: username },
   );
-  await database.truncateLog();
+  // Erasing rewrites the whole file, which is pointless while an import still holds the username.
+  const storedEntry = await database.getFirst(
+    `SELECT 1 FROM imports CROSS JOIN entries USING (import_key)
+     WHERE list = ${ENTRY_LIST.following} AND username = $username`,
+    { $username: username },
+  );
+  if (storedEntry === null) await eraseDeletedRows(database);
 }
 
 /** Returns `{ ownerUsername, hiddenCount }` for each owner with hidden accounts, by username. */

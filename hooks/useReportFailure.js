@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+import { useServices } from '../contexts/ServicesContext';
+import { useSetToast } from '../contexts/ToastContext';
+
+export const SAVE_FAILURE_MESSAGE = 'Couldn’t save that. Free some space and try again.';
+
+/** Returns `reportFailure(promise, message)`, which shows `message` if `promise` rejects. */
+export function useReportFailure() {
+  const { haptics } = useServices();
+  const setToast = useSetToast();
+
+  return useCallback(
+    (promise, message = SAVE_FAILURE_MESSAGE) =>
+      promise.catch(() => {
+        haptics.playError();
+        setToast({ message });
+      }),
+    [haptics, setToast],
+  );
+}

@@ -1,0 +1,24 @@
+import { TEXT_STYLES } from '../constants/typography';
+import { formatCount } from '../utils/format';
+import AppText from './AppText';
+
+const MAX_FULL_SIZE_LENGTH = 6;
+const LONG_COUNT_SCALE = 0.75;
+
+/** A count on one line. Six and more digits use a smaller size, so that they fit a tile. */
+export default function CountText({ count, prefix = '', variant = 'value', style, ...props }) {
+  const text = `${prefix}${formatCount(count)}`;
+  const scale = text.length > MAX_FULL_SIZE_LENGTH ? LONG_COUNT_SCALE : 1;
+  const fontSize = TEXT_STYLES[variant].fontSize * scale;
+  return (
+    <AppText
+      variant={variant}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[{ fontSize, fontVariant: ['tabular-nums'] }, style]}
+      {...props}
+    >
+      {text}
+    </AppText>
+  );
+}

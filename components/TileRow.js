@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import { GAP } from '../constants/layout';
+import { useIsLargeText } from '../hooks/useTheme';
+
+/** A tile's share of a TileRow. It sets no height, so a stacked tile keeps its content's. */
+export function useTileFlex() {
+  return useIsLargeText() ? null : { flex: 1 };
+}
+
+/** Lays tiles out side by side, or stacked at a large font scale. */
+export default function TileRow({ gap = GAP, style, ...props }) {
+  const flexDirection = useIsLargeText() ? 'column' : 'row';
+  return <View style={[{ flexDirection, gap }, style]} {...props} />;
+}

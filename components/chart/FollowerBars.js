@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { useReducedMotion } from 'react-native-reanimated';
+import { FONT_FAMILY } from '../../constants/typography';
+import { createStylesHook, usePalette } from '../../hooks/useTheme';
+import { getChartScale, getLargestPeriod } from '../../utils/chartPeriods';
+import { formatCompactCount, formatUtcMonth, formatUtcYear } from '../../utils/format';
+import AppText from '../AppText';
+
+const CHART_HEIGHT = 200;
+const Y_AXIS_WIDTH = 38;
+const BAR_SPACING = 10;
+const MIN_BAR_WIDTH = 30;
+const MAX_BAR_WIDTH = 56;
+// An empty period keeps a stub, so that it stays visible and can be tapped.
+const MIN_BAR_HEIGHT = 4;
+
+function PeriodLabel({ period, grouping, isSelected }) {
+  const styles = useStyles();
+  const year = formatUtcYear(period.startsAt);
+  return (
+    <AppText
+      variant="footnote"
+      color={isSelected ? 'text' : 'mutedText'}
+      isCentered
+      allowFontScaling={false}
+      style={styles.periodLabel}
+    >
+      {grouping === 'month' ? `${formatUtcMonth(period.startsAt)}\n${year}` : year}
+    </AppText>
+  );
+}
+
+/** Scrolls horizontally when the bars do not fit, starting at the latest period. */
+export default function FollowerBars({ periods, grouping, selectedIndex, onSelect }) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const [containerWidth, setContainerWidth] = useState(0);
+
+  const plotWidth = containerWidth - Y_AXIS_WIDTH;
+  const fittedBarWidth = plotWidth / periods.length - BAR_SPACING;
+  const barWidth = Math.min(MAX_BAR_WIDTH, Math.max(MIN_BAR_WIDTH, fittedBarWidth));
+  const unusedWidth = Math.max(0, plotWidth - periods.length * (barWidth + BAR_SPACING));
+  const { step, sectionCount } = getChartScale(getLargestPeriod(periods).followerCount);
+
+  const bars = periods.map((period, index) => {
+    const restingColor = period.followerCount === 0 ? palette.border : palette.mutedAccent;
+    return {
+      value: period.followerCount,
+      frontColor: index === selectedIndex ? palette.accent : restingColor,
+      onPress: () => onSelect(index),
+      labelComponent: () => (
+        <PeriodLabel period={period} grouping={grouping} isSelected={index === selectedIndex} />
+      ),
+    };
+  });
+
+  return (
+    <View
+      testID="follower-bars"
+      aria-hidden
+      onLayout={(event) => setContainerWidth(event.nativeEvent.layout.width)}
+      style={styles.container}
+    >
+      {containerWidth > 0 && (
+        <BarChart
+          data={bars}
+          width={plotWidth}
+          height={CHART_HEIGHT}
+          barWidth={barWidth}
+          barBorderRadius={6}
+          minHeight={MIN_BAR_HEIGHT}
+          spacing={BAR_SPACING}
+          initialSpacing={(BAR_SPACING + unusedWidth) / 2}
+          endSpacing={0}
+          activeOpacity={0.6}
+          maxValue={step * sectionCount}
+          noOfSections={sectionCount}
+          yAxisLabelTexts={Array.from({ length: sectionCount + 1 }, (_, index) =>
+            formatCompactCount(index * step),
+          )}
+          yAxisLabelWidth={Y_AXIS_WIDTH}
+          yAxisTextStyle={styles.axisText}
+          yAxisThickness={0}
+          xAxisThickness={0}
+          xAxisTextNumberOfLines={2}
+          rulesType="solid"
+          rulesColor={palette.elevatedSurface}
+          scrollToEnd
+          scrollAnimation={false}
+          isAnimated={!isMotionReduced}
+          animationDuration={350}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  container: { minHeight: CHART_HEIGHT + 56 },
+  axisText: { fontFamily: FONT_FAMILY.regular, fontSize: 11, color: palette.mutedText },
+  periodLabel: { fontSize: 11, lineHeight: 14 },
+}));

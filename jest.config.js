@@ -3,19 +3,28 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // These packages publish only ES modules or untranspiled source.
 const EXTRA_TRANSFORMED_PACKAGES = 'gifted-charts-core|react-error-boundary|@shopify|@gorhom';
 
-const renderedAppProject = (platform, testMatch) => ({
+const COMMON_SETUP_FILES = [
+  '<rootDir>/__tests__/support/setupLocale.js',
+  '<rootDir>/__tests__/support/setupConsole.js',
+];
+
+const createNativeProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupNativeLibraries.js'],
+  setupFilesAfterEnv: [
+    ...COMMON_SETUP_FILES,
+    '<rootDir>/__tests__/support/setupNativeLibraries.js',
+  ],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${EXTRA_TRANSFORMED_PACKAGES}|`),
   ),
 });
 
 const ACCEPTANCE_TESTS = '<rootDir>/__tests__/acceptance/**/*.test.js';
-const SCREEN_TESTS = '<rootDir>/__tests__/screens/**/*.test.js';
+const SCREEN_TESTS = '<rootDir>/__tests__/screens/*.test.js';
+const ANDROID_SCREEN_TESTS = '<rootDir>/__tests__/screens/android/*.test.js';
 const DEVICE_TESTS = '<rootDir>/__tests__/services/device/**/*.test.js';
 
 module.exports = {
@@ -24,10 +33,11 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      setupFilesAfterEnv: COMMON_SETUP_FILES,
       testMatch: ['<rootDir>/__tests__/**/*.test.js'],
       testPathIgnorePatterns: ['/__tests__/(acceptance|screens|services/device)/'],
     },
-    renderedAppProject('ios', [ACCEPTANCE_TESTS, DEVICE_TESTS, SCREEN_TESTS]),
-    renderedAppProject('android', [ACCEPTANCE_TESTS, DEVICE_TESTS]),
+    createNativeProject('ios', [ACCEPTANCE_TESTS, DEVICE_TESTS, SCREEN_TESTS]),
+    createNativeProject('android', [ACCEPTANCE_TESTS, DEVICE_TESTS, ANDROID_SCREEN_TESTS]),
   ],
 };

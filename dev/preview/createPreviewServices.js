@@ -4,11 +4,11 @@ import { createBrowserSharing } from './browserSharing';
 import { createFakeAppIcons } from './FakeAppIcons';
 import { createFakeLinks } from './FakeLinks';
 import { createFakeNotifications } from './FakeNotifications';
-import { installHiddenScreenStyle } from './hiddenScreenStyle';
+import { installPreviewStyles } from './previewStyles';
 
 /** Prepares the page and returns stand-ins for the device services that a browser lacks. */
 export function createPreviewServices() {
-  installHiddenScreenStyle();
+  installPreviewStyles();
   return {
     picker: browserPicker,
     files: browserFiles,

@@ -24,6 +24,7 @@ export default function Button({ label, variant = 'primary', isBusy, isDisabled,
       style={[
         styles.button,
         fill ? { backgroundColor: palette[fill] } : styles.plain,
+        variant === 'secondary' && { borderWidth: 1, borderColor: palette.border },
         isDisabled && !isBusy && styles.disabled,
         style,
       ]}

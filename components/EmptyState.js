@@ -1,11 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from './AppText';
 import Button from './Button';
 
-/** An illustration with a title, a message and an optional `{ label, onPress, variant }` action. */
-export default function EmptyState({ illustration: Illustration, title, message, action }) {
+const STANDALONE_OFFSET_RATIO = 0.12;
+
+/**
+ * An illustration with a title, a message and an optional `{ label, onPress, variant }` action.
+ * `isStandalone` moves it toward the middle of a screen that has nothing else.
+ */
+export default function EmptyState({
+  illustration: Illustration,
+  title,
+  message,
+  action,
+  isStandalone,
+}) {
+  const { height } = useWindowDimensions();
+  const marginTop = isStandalone ? height * STANDALONE_OFFSET_RATIO : 0;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { marginTop }]}>
       <Illustration size={96} />
       <AppText variant="value" role="heading" isCentered style={styles.title}>
         {title}

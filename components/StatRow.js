@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { TOUCH_TARGET } from '../constants/layout';
-import { createStylesHook, useIsLargeText } from '../hooks/useTheme';
+import { useIsLargeText } from '../hooks/useScreenSize';
+import { createStylesHook } from '../hooks/useTheme';
 import { formatCount } from '../utils/format';
 import AppText from './AppText';
 import CountText from './CountText';

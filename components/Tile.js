@@ -6,8 +6,8 @@ import Icon from './Icon';
 import { useTileFlex } from './TileRow';
 
 /** A small card with an icon and a title above its value. */
-export default function Tile({ icon, title, children, ...props }) {
-  const tileFlex = useTileFlex();
+export default function Tile({ icon, title, flex, children, ...props }) {
+  const tileFlex = useTileFlex(flex);
   return (
     <Card accessible style={[styles.tile, tileFlex]} {...props}>
       <View style={styles.titleRow}>
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    alignContent: 'center',
+    columnGap: 5,
   },
 });

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { GAP } from '../constants/layout';
-import { useIsLargeText } from '../hooks/useTheme';
+import { useIsLargeText } from '../hooks/useScreenSize';
 
 /** A tile's share of a TileRow. It sets no height, so a stacked tile keeps its content's. */
-export function useTileFlex() {
-  return useIsLargeText() ? null : { flex: 1 };
+export function useTileFlex(flex = 1) {
+  return useIsLargeText() ? null : { flex };
 }
 
 /** Lays tiles out side by side, or stacked at a large font scale. */

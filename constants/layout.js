@@ -5,4 +5,6 @@ export const CONTROL_RADIUS = 14;
 export const BUTTON_HEIGHT = 52;
 export const ROW_HEIGHT = 60;
 export const TOUCH_TARGET = 44;
+export const SMALL_SCREEN_HEIGHT = 700;
+export const SMALL_SCREEN_WIDTH = 360;
 export const AD_BANNER_HEIGHT = 50;

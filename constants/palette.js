@@ -3,6 +3,7 @@ const SHARED_COLORS = {
   premium: '#E0106E',
   destructive: '#C4302B',
   onDarkFill: '#FFFFFF',
+  shareCardCaption: '#C5CCD8',
   logoViolet: '#8F94F5',
 };
 
@@ -13,6 +14,7 @@ export const DARK_PALETTE = {
   card: '#171B22',
   elevatedSurface: '#212731',
   border: '#2B323E',
+  skeleton: '#212731',
   text: '#FFFFFF',
   mutedText: '#9AA3B2',
   accent: '#3BE8F2',
@@ -41,6 +43,7 @@ export const LIGHT_PALETTE = {
   card: '#FFFFFF',
   elevatedSurface: '#E8ECF2',
   border: '#DAE0E8',
+  skeleton: '#DFE4EC',
   text: '#14181F',
   mutedText: '#5C6575',
   accent: '#2FD9E4',

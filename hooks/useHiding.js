@@ -56,7 +56,6 @@ export function useHiding(ownerUsername) {
       limit: isPremium ? null : FREE_HIDDEN_LIMIT,
     });
     if (!isHidden) {
-      setToast(null);
       openPaywall(`Hide more than ${FREE_HIDDEN_LIMIT} accounts.`);
       return;
     }

@@ -1,6 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../constants/palette';
-import { LARGE_FONT_SCALE } from '../constants/typography';
 
 export function usePalette() {
   return useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
@@ -13,8 +12,4 @@ export function createStylesHook(getStyles) {
   return function useStyles() {
     return usePalette().isDark ? darkStyles : lightStyles;
   };
-}
-
-export function useIsLargeText() {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Toast from '../components/Toast';
+import { useSetToast } from '../contexts/ToastContext';
 import { usePalette } from '../hooks/useTheme';
 import ChartScreen from '../screens/ChartScreen';
 import CompareScreen from '../screens/CompareScreen';
@@ -66,16 +67,21 @@ const ROUTES = [
 
 export default function RootNavigator() {
   const palette = usePalette();
+  const setToast = useSetToast();
   return (
-    <NavigationContainer theme={createNavigationTheme(palette)}>
+    // A toast belongs to the screen that raised it, and would cover the next one's buttons.
+    <NavigationContainer
+      theme={createNavigationTheme(palette)}
+      onStateChange={() => setToast(null)}
+    >
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={DEFAULT_OPTIONS}>
           {ROUTES.map(({ name, component, ...options }) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}
         </Stack.Navigator>
+        <Toast />
       </BottomSheetModalProvider>
-      <Toast />
     </NavigationContainer>
   );
 }

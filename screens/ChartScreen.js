@@ -42,6 +42,7 @@ function ChartContent({ importRecord }) {
     return (
       <EmptyState
         illustration={ChartIllustration}
+        isStandalone
         title="Nothing to chart"
         message="This file has no follower with a follow date."
       />

@@ -10,16 +10,18 @@ function createDateFormatter(options) {
 
 const FULL_DATE = { year: 'numeric', month: 'short', day: 'numeric' };
 const UTC = { timeZone: 'UTC' };
+// The chart's periods are Gregorian months, also where the phone uses another calendar.
+const UTC_PERIOD = { ...UTC, calendar: 'gregory' };
 
 /** For dates that come from an export: follow dates and the export date. */
 export const formatUtcDate = createDateFormatter({ ...FULL_DATE, ...UTC });
 export const formatUtcDay = createDateFormatter({ month: 'short', day: 'numeric', ...UTC });
-export const formatUtcMonth = createDateFormatter({ month: 'short', ...UTC });
-export const formatUtcYear = createDateFormatter({ year: 'numeric', ...UTC });
+export const formatUtcMonth = createDateFormatter({ month: 'short', ...UTC_PERIOD });
+export const formatUtcYear = createDateFormatter({ year: 'numeric', ...UTC_PERIOD });
 export const formatUtcMonthAndYear = createDateFormatter({
   year: 'numeric',
   month: 'long',
-  ...UTC,
+  ...UTC_PERIOD,
 });
 
 /** For events on this phone: an import, a reminder, a renewal. */

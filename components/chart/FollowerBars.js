@@ -8,26 +8,31 @@ import { getChartScale, getLargestPeriod } from '../../utils/chartPeriods';
 import { formatCompactCount, formatUtcMonth, formatUtcYear } from '../../utils/format';
 import AppText from '../AppText';
 
-const CHART_HEIGHT = 200;
+const CHART_HEIGHT = 230;
+const VALUE_LABEL_HEIGHT = 20;
 const Y_AXIS_WIDTH = 38;
 const BAR_SPACING = 10;
-const MIN_BAR_WIDTH = 30;
+const MIN_BAR_WIDTH = 26;
 const MAX_BAR_WIDTH = 56;
 // An empty period keeps a stub, so that it stays visible and can be tapped.
 const MIN_BAR_HEIGHT = 4;
 
-function PeriodLabel({ period, grouping, isSelected }) {
+function formatPeriodLabel({ startsAt }, grouping) {
+  const year = formatUtcYear(startsAt);
+  return grouping === 'month' ? `${formatUtcMonth(startsAt)}\n${year}` : year;
+}
+
+function BarLabel({ isSelected, style, children }) {
   const styles = useStyles();
-  const year = formatUtcYear(period.startsAt);
   return (
     <AppText
       variant="footnote"
       color={isSelected ? 'text' : 'mutedText'}
       isCentered
       allowFontScaling={false}
-      style={styles.periodLabel}
+      style={[styles.barLabel, style]}
     >
-      {grouping === 'month' ? `${formatUtcMonth(period.startsAt)}\n${year}` : year}
+      {children}
     </AppText>
   );
 }
@@ -51,8 +56,15 @@ export default function FollowerBars({ periods, grouping, selectedIndex, onSelec
       value: period.followerCount,
       frontColor: index === selectedIndex ? palette.accent : restingColor,
       onPress: () => onSelect(index),
+      topLabelComponent: () => (
+        <BarLabel isSelected={index === selectedIndex} style={styles.valueLabel}>
+          {formatCompactCount(period.followerCount)}
+        </BarLabel>
+      ),
       labelComponent: () => (
-        <PeriodLabel period={period} grouping={grouping} isSelected={index === selectedIndex} />
+        <BarLabel isSelected={index === selectedIndex}>
+          {formatPeriodLabel(period, grouping)}
+        </BarLabel>
       ),
     };
   });
@@ -71,9 +83,11 @@ export default function FollowerBars({ periods, grouping, selectedIndex, onSelec
           height={CHART_HEIGHT}
           barWidth={barWidth}
           barBorderRadius={6}
+          yAxisExtraHeight={VALUE_LABEL_HEIGHT}
           minHeight={MIN_BAR_HEIGHT}
           spacing={BAR_SPACING}
-          initialSpacing={(BAR_SPACING + unusedWidth) / 2}
+          // Centers the bars: the library applies this padding twice.
+          initialSpacing={(BAR_SPACING + unusedWidth) / 4}
           endSpacing={0}
           activeOpacity={0.6}
           maxValue={step * sectionCount}
@@ -101,5 +115,10 @@ export default function FollowerBars({ periods, grouping, selectedIndex, onSelec
 const useStyles = createStylesHook((palette) => ({
   container: { minHeight: CHART_HEIGHT + 56 },
   axisText: { fontFamily: FONT_FAMILY.regular, fontSize: 11, color: palette.mutedText },
-  periodLabel: { fontSize: 11, lineHeight: 14 },
+  barLabel: { fontSize: 11, lineHeight: 14 },
+  valueLabel: {
+    width: MIN_BAR_WIDTH + BAR_SPACING,
+    marginBottom: 3,
+    fontFamily: FONT_FAMILY.semiBold,
+  },
 }));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_RADIUS } from '../../constants/layout';
-import { useIsLargeText } from '../../hooks/useTheme';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import { formatQuantity } from '../../utils/format';
 import { formatImportName, formatImportTime } from '../../utils/imports';
 import AppText from '../AppText';

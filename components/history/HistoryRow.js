@@ -31,12 +31,11 @@ function getAccessibilityLabel(importRecord) {
 export default function HistoryRow({ importRecord, isLocked, onOpen, onDelete }) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
-  const swipeState = useRef('closed');
+  const isSwiped = useRef(false);
 
-  // A release at the end of a swipe, or a tap on a swiped row, does not open the import.
+  // The release that ends a swipe does not open the import.
   function handlePress() {
-    if (swipeState.current === 'closed') onOpen(importRecord);
-    if (swipeState.current === 'open') swipeableRef.current.close();
+    if (!isSwiped.current) onOpen(importRecord);
   }
 
   function requestDelete() {
@@ -58,10 +57,8 @@ export default function HistoryRow({ importRecord, isLocked, onOpen, onDelete })
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (swipeState.current = 'dragging')}
-      onSwipeableCloseStartDrag={() => (swipeState.current = 'dragging')}
-      onSwipeableOpen={() => (swipeState.current = 'open')}
-      onSwipeableClose={() => (swipeState.current = 'closed')}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={renderDeleteButton}
     >
       <Card

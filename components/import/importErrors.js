@@ -1,11 +1,10 @@
+import { BYTES_PER_MEGABYTE } from '../../constants/importLimits';
 import { formatCount } from '../../utils/format';
 import DamagedFileIllustration from '../illustrations/DamagedFileIllustration';
 import HtmlFileIllustration from '../illustrations/HtmlFileIllustration';
 import PeopleIllustration from '../illustrations/PeopleIllustration';
 import SearchIllustration from '../illustrations/SearchIllustration';
 import StorageIllustration from '../illustrations/StorageIllustration';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 const ERROR_DESCRIBERS = {
   HTML_EXPORT: () => ({

@@ -96,7 +96,12 @@ export default function AccountList({
         </View>
       }
       ListFooterComponent={
-        <ListFooter list={list} emptyState={emptyState} onClearSearch={controls.endSearch} />
+        <ListFooter
+          isStandalone={!title}
+          list={list}
+          emptyState={emptyState}
+          onClearSearch={controls.endSearch}
+        />
       }
     />
   );

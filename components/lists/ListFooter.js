@@ -6,7 +6,7 @@ import LoadFailure from '../LoadFailure';
 import LockedRow from './LockedRow';
 import SkeletonRows from './SkeletonRows';
 
-function ListStatus({ list, emptyState, onClearSearch }) {
+function ListStatus({ list, emptyState, isStandalone, onClearSearch }) {
   if (list.status === 'pending') {
     return (
       <View accessible role="progressbar" aria-label="Loading accounts">
@@ -19,7 +19,7 @@ function ListStatus({ list, emptyState, onClearSearch }) {
     return <LockedRow lockedCount={list.lockedCount} visibleCount={list.accounts.length} />;
   }
   if (list.totalCount > 0) return null;
-  if (!list.appliedSearch) return <EmptyState {...emptyState} />;
+  if (!list.appliedSearch) return <EmptyState {...emptyState} isStandalone={isStandalone} />;
   return (
     <EmptyState
       illustration={SearchIllustration}

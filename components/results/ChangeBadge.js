@@ -38,7 +38,7 @@ const useStyles = createStylesHook((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    marginBottom: 6,
+    marginTop: 10,
     paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: 14,

@@ -1,10 +1,11 @@
 import { useComparisonCounts } from '../../hooks/useImportQueries';
+import { useIsNarrowScreen } from '../../hooks/useScreenSize';
 import { formatCompactCount, formatCount, formatQuantity } from '../../utils/format';
 import AppText from '../AppText';
 import Skeleton from '../Skeleton';
 import Tile from '../Tile';
 
-const TILE_PROPS = { icon: 'swap-horizontal-outline', title: 'Compare' };
+const TILE_PROPS = { icon: 'swap-horizontal-outline', title: 'Compare', flex: 1.15 };
 
 function PlainCompareTile({ onPress }) {
   return (
@@ -18,6 +19,7 @@ function PlainCompareTile({ onPress }) {
 
 function FollowerChangeTile({ importRecord, baselineImport, onPress }) {
   const { data: counts, isError } = useComparisonCounts(baselineImport, importRecord);
+  const variant = useIsNarrowScreen() ? 'heading' : 'value';
   if (isError) return <PlainCompareTile onPress={onPress} />;
   if (!counts) {
     return (
@@ -31,10 +33,10 @@ function FollowerChangeTile({ importRecord, baselineImport, onPress }) {
   const label = `Compare, ${gained}, ${formatCount(counts.lostFollowers)} lost`;
   return (
     <Tile {...TILE_PROPS} aria-label={label} onPress={onPress}>
-      <AppText variant="value" color={counts.newFollowers > 0 ? 'positive' : 'mutedText'}>
+      <AppText variant={variant} color={counts.newFollowers > 0 ? 'positive' : 'mutedText'}>
         +{formatCompactCount(counts.newFollowers)}
       </AppText>
-      <AppText variant="value" color={counts.lostFollowers > 0 ? 'negative' : 'mutedText'}>
+      <AppText variant={variant} color={counts.lostFollowers > 0 ? 'negative' : 'mutedText'}>
         −{formatCompactCount(counts.lostFollowers)}
       </AppText>
     </Tile>

@@ -24,21 +24,23 @@ export default function HeroCard({ importRecord, baselineImport, onOpen }) {
   return (
     <Card hasGlow style={styles.card}>
       <View style={styles.countLine}>
-        <CountText
-          testID="hero-count"
-          count={displayedCount}
-          variant="hero"
-          color="accentText"
-          role="heading"
-          aria-label={`${formatCount(nonFollowerCount)} ${sentence}`}
-        />
+        <View style={styles.answer}>
+          <CountText
+            testID="hero-count"
+            count={displayedCount}
+            variant="hero"
+            color="accentText"
+            role="heading"
+            aria-label={`${formatCount(nonFollowerCount)} ${sentence}`}
+          />
+          <AppText variant="heading" aria-hidden>
+            {sentence}
+          </AppText>
+        </View>
         {baselineImport && (
           <ChangeBadge importRecord={importRecord} baselineImport={baselineImport} />
         )}
       </View>
-      <AppText variant="heading" aria-hidden>
-        {sentence}
-      </AppText>
       <View style={styles.bar}>
         {displayedCount > 0 && <View style={[styles.barFill, { flex: displayedCount }]} />}
         <View style={[styles.barTrack, { flex: Math.max(followingCount, 1) - displayedCount }]} />
@@ -62,10 +64,11 @@ const useStyles = createStylesHook((palette) => ({
   countLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     columnGap: 8,
   },
+  answer: { maxWidth: '100%' },
   bar: { height: 6, flexDirection: 'row', gap: 3, marginTop: 12, marginBottom: 6 },
   barFill: { minWidth: 6, borderRadius: 3, backgroundColor: palette.accent },
   barTrack: { borderRadius: 3, backgroundColor: palette.border },

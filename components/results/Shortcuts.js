@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useStartImport } from '../../hooks/useStartImport';
-import { useIsLargeText } from '../../hooks/useTheme';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import AppText from '../AppText';
 import ArchiveIllustration from '../illustrations/ArchiveIllustration';
 import ChartIllustration from '../illustrations/ChartIllustration';

@@ -28,8 +28,6 @@ export default function DataGroup() {
   }
 
   async function deleteEverything() {
-    // A pending Undo names a hidden account.
-    setToast(null);
     await deleteAllData(services).finally(reloadStoredData);
     navigation.popToTop();
   }

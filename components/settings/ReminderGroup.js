@@ -47,7 +47,7 @@ export default function ReminderGroup() {
     <SettingsGroup title="Reminder" isLocked={!isPremium}>
       <SettingsRow icon="notifications-outline" label={SWITCH_LABEL}>
         <Switch
-          aria-label={SWITCH_LABEL}
+          accessibilityLabel={SWITCH_LABEL}
           value={reminder.isEnabled}
           onValueChange={toggleReminder}
           trackColor={{ false: palette.border, true: palette.accent }}

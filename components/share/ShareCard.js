@@ -26,7 +26,7 @@ function CardText({ size, family = FONT_FAMILY.bold, color = DARK_PALETTE.text, 
 
 function CardCaption({ scale, children }) {
   return (
-    <CardText size={13 * scale} family={FONT_FAMILY.regular} color={DARK_PALETTE.mutedText}>
+    <CardText size={13 * scale} family={FONT_FAMILY.regular} color={DARK_PALETTE.shareCardCaption}>
       {children}
     </CardText>
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
@@ -27,6 +28,8 @@ function PreviewRow({ username, isFollowingBack, style }) {
 /** An illustration of a result: one account stands out between two that follow back. */
 export default function WelcomePreview() {
   const styles = useStyles();
+  // A short screen needs the room for the explanation.
+  if (useIsShortScreen()) return null;
   return (
     <Card hasGlow aria-hidden style={styles.card}>
       <PreviewRow username="your.friend" isFollowingBack style={[styles.backRow, styles.topRow]} />

@@ -51,63 +51,57 @@ export async function listArchiveEntries(bytes) {
   return entries;
 }
 
-/** Calls `handleChunk` with each decompressed chunk of `entry`, and stops when it throws. */
-function streamEntry(entry, scheduler, handleChunk) {
-  return new Promise((resolve, reject) => {
-    const stream = entry.zipObject.internalStream('uint8array');
-    // pause() takes effect after the current compressed block, which can emit many more chunks.
-    let state = 'flowing';
+/**
+ * Returns `readChunk()`, which resolves to the next decompressed chunk of `entry`, or to null at
+ * the end. The stream runs only on demand, because JSZip's own loop never yields to the UI.
+ */
+function createChunkReader(entry) {
+  const stream = entry.zipObject.internalStream('uint8array');
+  // pause() takes effect after the current compressed block, which can emit many chunks.
+  const chunks = [];
+  let hasEnded = false;
+  let notifyReader;
 
-    function fail(error) {
-      state = 'failed';
-      stream.pause();
-      reject(error);
+  function handleData(chunk) {
+    chunks.push(chunk);
+    stream.pause();
+    notifyReader();
+  }
+  function handleEnd() {
+    hasEnded = true;
+    notifyReader();
+  }
+  // After an error, the chunks fail the caller's size or CRC32 check.
+  stream.on('data', handleData).on('end', handleEnd).on('error', handleEnd);
+
+  return async function readChunk() {
+    if (chunks.length === 0 && !hasEnded) {
+      await new Promise((resolve) => {
+        notifyReader = resolve;
+        stream.resume();
+      });
     }
-
-    function resume() {
-      if (state === 'failed') return;
-      state = 'flowing';
-      stream.resume();
-    }
-
-    // An exception that escapes this listener is uncaught, because JSZip calls it from a timer.
-    function handleData(chunk) {
-      if (state === 'failed') return;
-      try {
-        handleChunk(chunk);
-      } catch (error) {
-        fail(error);
-      }
-      if (state === 'flowing' && scheduler.isSliceExpired()) {
-        state = 'paused';
-        stream.pause();
-        scheduler.yieldIfExpired().then(resume, fail);
-      }
-    }
-
-    stream
-      .on('data', handleData)
-      .on('error', () => fail(new ImportError('ARCHIVE_DAMAGED', `${entry.basename} is corrupt`)))
-      .on('end', resolve)
-      .resume();
-  });
+    return chunks.shift() ?? null;
+  };
 }
 
 /** Returns the UTF-8 text of `entry`, without a byte order mark, after verifying its CRC32. */
 export async function readEntryText(entry, scheduler) {
+  const readChunk = createChunkReader(entry);
   const decoder = new TextDecoder();
   const textChunks = [];
   let byteCount = 0;
   let crc32 = 0;
 
-  await streamEntry(entry, scheduler, (chunk) => {
+  for (let chunk = await readChunk(); chunk !== null; chunk = await readChunk()) {
+    await scheduler.yieldIfExpired();
     byteCount += chunk.length;
     checkSizeLimit(entry.basename, byteCount, MAX_ENTRY_BYTES);
     // An entry that exceeds its declared size is refused either way, so the excess is not kept.
-    if (byteCount > entry.size) return;
+    if (byteCount > entry.size) continue;
     crc32 = CRC32.buf(chunk, crc32);
     textChunks.push(decoder.decode(chunk, { stream: true }));
-  });
+  }
 
   if (byteCount !== entry.size || crc32 !== entry.crc32) {
     throw new ImportError('ARCHIVE_DAMAGED', `${entry.basename} fails its size or CRC32 check`);

@@ -7,11 +7,9 @@ const TIME_SLICE_MS = 12;
 export function createScheduler(signal) {
   let sliceStartTime = performance.now();
 
-  const isSliceExpired = () => performance.now() - sliceStartTime >= TIME_SLICE_MS;
-
   /** Runs the event loop if the time slice has expired. Rejects once `signal` has aborted. */
   async function yieldIfExpired() {
-    if (isSliceExpired()) {
+    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
       // React Native's setImmediate is a microtask, which does not let the UI run.
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartTime = performance.now();
@@ -19,5 +17,5 @@ export function createScheduler(signal) {
     throwIfAborted(signal);
   }
 
-  return { isSliceExpired, yieldIfExpired };
+  return { yieldIfExpired };
 }

@@ -140,15 +140,13 @@ describe('readEntryText', () => {
     'resumes a %s entry that pauses at every chunk',
     async (compression) => {
       const yieldIfExpired = () => new Promise((resolve) => setTimeout(resolve, 0));
-      expect(await readText(compression, { isSliceExpired: () => true, yieldIfExpired })).toBe(
-        TEXT,
-      );
+      expect(await readText(compression, { yieldIfExpired })).toBe(TEXT);
     },
   );
 
   test('stops inside an entry when the scheduler rejects', async () => {
     const error = new Error('aborted');
-    const scheduler = { isSliceExpired: () => true, yieldIfExpired: () => Promise.reject(error) };
+    const scheduler = { yieldIfExpired: () => Promise.reject(error) };
     await expect(readText('STORE', scheduler)).rejects.toBe(error);
   });
 });

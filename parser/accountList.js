@@ -4,7 +4,7 @@ import { createRecordReader, getRecords } from './records';
 const RECORDS_PER_BATCH = 2000;
 
 /**
- * Accounts are held as JSON text, which takes a third of the memory of a Map and which SQLite
+ * Accounts are held as JSON text, which takes less memory than a Map and which SQLite
  * reads directly. A username can repeat; the database keeps one row for it.
  *
  * @typedef {object} AccountList

@@ -1,7 +1,11 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const expoPreset = require('jest-expo/jest-preset');
 
 // These packages publish only ES modules or untranspiled source.
-const EXTRA_TRANSFORMED_PACKAGES = 'gifted-charts-core|react-error-boundary|@shopify|@gorhom';
+const EXTRA_TRANSFORMED_PACKAGES =
+  '@exodus|@gorhom|@shopify|gifted-charts-core|react-error-boundary';
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', `(?!(${EXTRA_TRANSFORMED_PACKAGES}|`),
+);
 
 const COMMON_SETUP_FILES = [
   '<rootDir>/__tests__/support/setupLocale.js',
@@ -17,9 +21,7 @@ const createNativeProject = (platform, testMatch) => ({
     ...COMMON_SETUP_FILES,
     '<rootDir>/__tests__/support/setupNativeLibraries.js',
   ],
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${EXTRA_TRANSFORMED_PACKAGES}|`),
-  ),
+  transformIgnorePatterns,
 });
 
 const ACCEPTANCE_TESTS = '<rootDir>/__tests__/acceptance/**/*.test.js';
@@ -33,6 +35,7 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      transformIgnorePatterns,
       setupFilesAfterEnv: COMMON_SETUP_FILES,
       testMatch: ['<rootDir>/__tests__/**/*.test.js'],
       testPathIgnorePatterns: ['/__tests__/(acceptance|screens|services/device)/'],

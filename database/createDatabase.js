@@ -1,6 +1,9 @@
 import { createSerialQueue } from '../utils/serialQueue';
 import { applyMigrations } from './migrations';
 
+// Holds the follower lists of a large comparison; SQLite's default of 2 MB holds 60,000 entries.
+const PAGE_CACHE_KIB = 16_384;
+
 /**
  * Configures and migrates an expo-sqlite `connection`, and returns the handle that every function
  * in database/ takes.
@@ -15,7 +18,8 @@ export async function createDatabase(connection) {
     `PRAGMA journal_mode = WAL;
      PRAGMA foreign_keys = ON;
      PRAGMA secure_delete = ON;
-     PRAGMA temp_store = MEMORY;`,
+     PRAGMA temp_store = MEMORY;
+     PRAGMA cache_size = -${PAGE_CACHE_KIB};`,
   );
   await applyMigrations(connection);
 

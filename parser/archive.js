@@ -1,3 +1,5 @@
+// Expo's global TextDecoder tests each byte in JavaScript; this one tests 16 at a time.
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import CRC32 from 'crc-32';
 // The package's entry point for Metro is the minified build, which patches/ does not change.
 import JSZip from 'jszip/dist/jszip';

@@ -5,20 +5,14 @@ import { hideAccount } from '../../database/hiddenAccounts';
 import { getReadyImports } from '../../database/imports';
 import { insertParsingImport, saveImport } from '../../database/importWrites';
 import { openSqlJsConnection } from '../../dev/node/sqlJsConnection';
-import { createScheduler } from '../../utils/scheduler';
 
 export const OWNER = 'owner';
 export const OTHER_OWNER = 'other.owner';
 export const HIDDEN_TIMESTAMP = 1_767_225_600;
 
-function toParsedList(timestampsByUsername) {
-  const entries = Object.entries(timestampsByUsername);
-  const [oldest = null] = entries
-    .filter(([, timestamp]) => timestamp !== null)
-    .map(([username, timestamp]) => ({ username, timestamp }))
-    .sort((left, right) => left.timestamp - right.timestamp);
-  return { timestamps: new Map(entries), oldest };
-}
+const toParsedList = (timestampsByUsername) => ({
+  batches: [JSON.stringify(timestampsByUsername)],
+});
 
 /** Returns an empty, migrated database with shortcuts for filling and reading it. */
 export async function openTestDatabase() {
@@ -39,7 +33,6 @@ export async function openTestDatabase() {
     await saveImport(database, {
       importKey: await insertParsingImport(database, { id, importedAt, sourceFileName }),
       ownerUsername,
-      scheduler: createScheduler(),
       parsedExport: {
         followers: toParsedList(followers),
         following: toParsedList(following),

@@ -56,7 +56,9 @@ module.exports = defineConfig([
   },
   {
     files: ['parser/**', 'database/**', 'utils/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }],
+    },
   },
   {
     files: ['*.config.js', 'plugins/**', ...TOOLING_DIRECTORIES.map((name) => `${name}/**`)],

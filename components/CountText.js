@@ -5,16 +5,14 @@ import AppText from './AppText';
 const MAX_FULL_SIZE_LENGTH = 6;
 const LONG_COUNT_SCALE = 0.75;
 
-/** A count on one line. Six and more digits use a smaller size, so that they fit a tile. */
-export default function CountText({ count, prefix = '', variant = 'value', style, ...props }) {
-  const text = `${prefix}${formatCount(count)}`;
+/** A count in tabular numerals. Six and more digits use a smaller size, so that they fit a tile. */
+export default function CountText({ count, variant = 'value', style, ...props }) {
+  const text = formatCount(count);
   const scale = text.length > MAX_FULL_SIZE_LENGTH ? LONG_COUNT_SCALE : 1;
   const fontSize = TEXT_STYLES[variant].fontSize * scale;
   return (
     <AppText
       variant={variant}
-      numberOfLines={1}
-      adjustsFontSizeToFit
       style={[{ fontSize, fontVariant: ['tabular-nums'] }, style]}
       {...props}
     >

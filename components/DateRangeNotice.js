@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { OPTIONS_STEP_INDEX } from './guide/guideSteps';
 import Notice from './Notice';
 
 /** Renders when any of `imports` was saved with a limited date range. */
@@ -10,7 +11,10 @@ export default function DateRangeNotice({ imports }) {
     <Notice
       isWarning
       message={`${subject} seems to cover a limited date range, so these numbers may be wrong.`}
-      action={{ label: 'How to export All time', onPress: () => navigation.navigate('Guide') }}
+      action={{
+        label: 'How to export All time',
+        onPress: () => navigation.navigate('Guide', { stepIndex: OPTIONS_STEP_INDEX }),
+      }}
     />
   );
 }

@@ -3,14 +3,9 @@ import { TOUCH_TARGET } from '../constants/layout';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function IconButton({ icon, label, size, color, isDisabled, style, ...props }) {
+export default function IconButton({ icon, label, size, color, style, ...props }) {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      style={[styles.button, isDisabled && styles.disabled, style]}
-      {...props}
-    >
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
@@ -23,5 +18,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disabled: { opacity: 0.3 },
 });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_RADIUS, GAP, SCREEN_MARGIN, TOUCH_TARGET } from '../constants/layout';
 import { useSetToast, useToast } from '../contexts/ToastContext';
@@ -19,6 +19,8 @@ export default function Toast() {
 
   useEffect(() => {
     if (!toast) return undefined;
+    // The keyboard would cover the toast and its action.
+    Keyboard.dismiss();
     const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, setToast]);

@@ -5,6 +5,7 @@ import { ForegroundProvider } from './ForegroundContext';
 import { ImportFlowProvider } from './ImportFlowContext';
 import { ReminderProvider } from './ReminderContext';
 import { ServicesContext } from './ServicesContext';
+import { SheetProvider } from './SheetContext';
 import { StoredDataProvider } from './StoredDataContext';
 import { ToastProvider } from './ToastContext';
 
@@ -24,7 +25,9 @@ export default function AppProviders({ appServices, storedData, children }) {
             <EntitlementProvider>
               <ReminderProvider>
                 <ImportFlowProvider>
-                  <ToastProvider>{children}</ToastProvider>
+                  <ToastProvider>
+                    <SheetProvider>{children}</SheetProvider>
+                  </ToastProvider>
                 </ImportFlowProvider>
               </ReminderProvider>
             </EntitlementProvider>

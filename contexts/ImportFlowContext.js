@@ -5,7 +5,8 @@ import { useStoredData } from './StoredDataContext';
 const ImportStepContext = createContext(null);
 const ImportActionsContext = createContext(null);
 
-const PICKER_FAILURE = { status: 'failed', errorCode: 'ARCHIVE_DAMAGED' };
+const PICKER_FAILURE = { status: 'failed', errorCode: 'PICKER_FAILED' };
+const RELOAD_FAILURE = { status: 'failed', errorCode: 'RELOAD_FAILED' };
 
 /** Runs one import at a time, from the file picker to its result. */
 export function ImportFlowProvider({ children }) {
@@ -33,14 +34,14 @@ export function ImportFlowProvider({ children }) {
       // Also after a cancel: one that arrives after the commit leaves a saved import.
       return reloadStoredData().then(
         () => result,
-        () => ({ status: 'failed', errorCode: 'STORAGE_FAILED' }),
+        () => RELOAD_FAILURE,
       );
     }
 
     function showResult(result) {
       if (result.status === 'ready') haptics.playSuccess();
       if (result.status === 'failed') haptics.playError();
-      setStep(result);
+      setStep({ ...result, completedTime: Date.now() });
     }
 
     /** Opens the picker, and calls `onStart` unless the user cancels it. */
@@ -79,10 +80,10 @@ export function useImportStep() {
   return useContext(ImportStepContext);
 }
 
-/** Returns true when `importId` is the result of the most recent import flow. */
-export function useIsNewImport(importId) {
+/** Returns when the most recent import flow saved `importId`, in epoch ms; otherwise null. */
+export function useImportCompletedTime(importId) {
   const step = useImportStep();
-  return step?.status === 'ready' && step.importId === importId;
+  return step?.status === 'ready' && step.importId === importId ? step.completedTime : null;
 }
 
 export function useImportActions() {

@@ -17,8 +17,8 @@ async function loadPage(database, source, { search, sortOrder, rowLimit, cursor 
 }
 
 /**
- * Pages through `source`. With a `rowLimit` the query reads only that many rows, so locked
- * usernames never reach JavaScript; null reads on demand, without a limit.
+ * Pages through `source`. With a `rowLimit` the query reads only that many rows, so a
+ * locked row cannot be rendered; null reads on demand, without a limit.
  */
 export function useAccountList(source, { search, sortOrder, rowLimit }) {
   const { database } = useServices();

@@ -3,22 +3,22 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 const DURATION_MS = 700;
 
-/** Returns `count`, after rising to it from 0 each time `shouldAnimate` becomes true. */
-export function useCountUp(count, shouldAnimate) {
+/** Returns `count`, rising to it from 0 for a moment after `startTime` (epoch ms, or null). */
+export function useCountUp(count, startTime) {
   const isMotionReduced = useReducedMotion();
-  const isAnimated = shouldAnimate && !isMotionReduced;
-  const [progress, setProgress] = useState(0);
+  const [now, setNow] = useState(Date.now);
+  const isRising = startTime !== null && !isMotionReduced && now < startTime + DURATION_MS;
 
   useEffect(() => {
-    if (!isAnimated) return undefined;
-    const startTime = Date.now();
-    let frame = requestAnimationFrame(function advance() {
-      const elapsedRatio = Math.min(1, (Date.now() - startTime) / DURATION_MS);
-      setProgress(1 - (1 - elapsedRatio) ** 3);
-      if (elapsedRatio < 1) frame = requestAnimationFrame(advance);
+    if (!isRising) return undefined;
+    let frame = requestAnimationFrame(function advanceClock() {
+      setNow(Date.now());
+      frame = requestAnimationFrame(advanceClock);
     });
     return () => cancelAnimationFrame(frame);
-  }, [isAnimated]);
+  }, [isRising]);
 
-  return isAnimated ? Math.round(count * progress) : count;
+  if (!isRising) return count;
+  const elapsedRatio = Math.max(0, now - startTime) / DURATION_MS;
+  return Math.round(count * (1 - (1 - elapsedRatio) ** 3));
 }

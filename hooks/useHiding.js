@@ -48,7 +48,7 @@ export function useHiding(ownerUsername) {
     await refreshScreens();
   }
 
-  async function hide(username) {
+  async function hideRow(username) {
     const isHidden = await hideAccount(database, {
       ownerUsername,
       username,
@@ -66,7 +66,7 @@ export function useHiding(ownerUsername) {
     });
   }
 
-  async function unhide(username) {
+  async function unhideRow(username) {
     await unhideAccount(database, { ownerUsername, username });
     await removeRow(username);
     setToast({ message: `${getDisplayName(username)} is no longer hidden` });
@@ -74,7 +74,7 @@ export function useHiding(ownerUsername) {
 
   return {
     exitingUsername,
-    hide: (username) => reportFailure(hide(username)),
-    unhide: (username) => reportFailure(unhide(username)),
+    hideAccount: (username) => reportFailure(hideRow(username)),
+    unhideAccount: (username) => reportFailure(unhideRow(username)),
   };
 }

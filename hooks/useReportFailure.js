@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useSetToast } from '../contexts/ToastContext';
 
-export const SAVE_FAILURE_MESSAGE = 'Couldn’t save that. Free some space and try again.';
+const SAVE_FAILURE_MESSAGE = 'Couldn’t save that. Free some space and try again.';
 
 /** Returns `reportFailure(promise, message)`, which shows `message` if `promise` rejects. */
 export function useReportFailure() {

@@ -1,7 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
 import Toast from '../components/Toast';
+import { useIsSheetOpen } from '../contexts/SheetContext';
 import { useSetToast } from '../contexts/ToastContext';
 import { usePalette } from '../hooks/useTheme';
 import ChartScreen from '../screens/ChartScreen';
@@ -67,6 +69,7 @@ const ROUTES = [
 
 export default function RootNavigator() {
   const palette = usePalette();
+  const isSheetOpen = useIsSheetOpen();
   const setToast = useSetToast();
   return (
     // A toast belongs to the screen that raised it, and would cover the next one's buttons.
@@ -75,13 +78,20 @@ export default function RootNavigator() {
       onStateChange={() => setToast(null)}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={DEFAULT_OPTIONS}>
-          {ROUTES.map(({ name, component, ...options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={options} />
-          ))}
-        </Stack.Navigator>
+        {/* Keeps a screen reader inside an open sheet, which renders outside this view. */}
+        <View aria-hidden={isSheetOpen} collapsable={false} style={styles.screens}>
+          <Stack.Navigator screenOptions={DEFAULT_OPTIONS}>
+            {ROUTES.map(({ name, component, ...options }) => (
+              <Stack.Screen key={name} name={name} component={component} options={options} />
+            ))}
+          </Stack.Navigator>
+        </View>
         <Toast />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -13,7 +13,7 @@ import Skeleton from '../components/Skeleton';
 import { CARD_RADIUS } from '../constants/layout';
 import { useFollowerMonths } from '../hooks/useImportQueries';
 import { groupIntoPeriods } from '../utils/chartPeriods';
-import { formatQuantity } from '../utils/format';
+import { formatQuantity, selectPlural } from '../utils/format';
 import { formatFootnote } from '../utils/imports';
 
 const GROUPING_OPTIONS = [
@@ -23,7 +23,7 @@ const GROUPING_OPTIONS = [
 
 function describeUndated(undatedCount) {
   const subject = formatQuantity(undatedCount, 'follower has', 'followers have');
-  return `${subject} no date in your file and ${undatedCount === 1 ? 'is' : 'are'} left out.`;
+  return `${subject} no date in your file and ${selectPlural(undatedCount, 'is', 'are')} left out.`;
 }
 
 function ChartContent({ importRecord }) {

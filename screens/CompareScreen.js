@@ -51,7 +51,7 @@ export default function CompareScreen({ importRecord }) {
           <EmptyState
             illustration={NoChangeIllustration}
             isStandalone
-            title="No changes"
+            title="No follower changes"
             message="You gained no followers, lost none and unfollowed no one between these two files."
           />
         )}

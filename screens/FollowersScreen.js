@@ -26,18 +26,22 @@ const EMPTY_STATES = {
   },
 };
 
+function describeFollowedBack({ followerCount, mutualCount }) {
+  if (mutualCount === followerCount) return 'You follow everyone back.';
+  if (mutualCount === 0) return 'You follow no one back.';
+  return `You follow ${formatCount(mutualCount)} back, and don’t follow ${formatCount(followerCount - mutualCount)}.`;
+}
+
 export default function FollowersScreen({ importRecord }) {
   const [setName, selectSet] = useState('followers');
-  const { followerCount, mutualCount } = importRecord;
+  const { followerCount } = importRecord;
 
   const summary = followerCount > 0 && (
     <>
       <SummaryCard
         count={followerCount}
         headline={selectPlural(followerCount, 'account follows you', 'accounts follow you')}
-        details={[
-          `You follow ${formatCount(mutualCount)} back, and don’t follow ${formatCount(followerCount - mutualCount)}.`,
-        ]}
+        details={[describeFollowedBack(importRecord)]}
       />
       <ChipGroup
         label="Filter"

@@ -1,15 +1,9 @@
-import PeopleIllustration from '../components/illustrations/PeopleIllustration';
 import ImportListScreen from '../components/lists/ImportListScreen';
+import { NO_FOLLOWING_STATE } from '../components/lists/noFollowingState';
 import SummaryCard from '../components/lists/SummaryCard';
 import { describeFollowedAccount } from '../utils/accountDescriptions';
 import { formatCount, selectPlural } from '../utils/format';
 import { getImportSource } from '../utils/imports';
-
-const EMPTY_STATE = {
-  illustration: PeopleIllustration,
-  title: 'You don’t follow anyone',
-  message: 'This file lists no accounts that you follow.',
-};
 
 export default function FollowingScreen({ importRecord }) {
   const { followingCount, mutualCount } = importRecord;
@@ -31,7 +25,7 @@ export default function FollowingScreen({ importRecord }) {
       summary={summary}
       describeAccount={describeFollowedAccount}
       isMutual={(account) => account.followsYou}
-      emptyState={EMPTY_STATE}
+      emptyState={NO_FOLLOWING_STATE}
     />
   );
 }

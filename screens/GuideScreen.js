@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -14,10 +13,11 @@ import { useStartImport } from '../hooks/useStartImport';
 
 const EXPORT_PAGE_URL = 'https://accountscenter.instagram.com/info_and_permissions/dyi/';
 
-export default function GuideScreen() {
+export default function GuideScreen({ navigation, route }) {
   const startImport = useStartImport();
   const openUrl = useOpenUrl();
-  const [stepIndex, setStepIndex] = useState(0);
+  const stepIndex = route.params?.stepIndex ?? 0;
+  const setStepIndex = (index) => navigation.setParams({ stepIndex: index });
   const { Illustration, title, instructions, linkLabel } = GUIDE_STEPS[stepIndex];
   const isLastStep = stepIndex === GUIDE_STEPS.length - 1;
   const stepLabel = `Step ${stepIndex + 1} of ${GUIDE_STEPS.length}`;

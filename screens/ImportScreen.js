@@ -42,7 +42,10 @@ export default function ImportScreen({ navigation }) {
   }
 
   const close = () => navigation.goBack();
-  const guideAction = { label: 'Open guide', onPress: () => navigation.popTo('Guide') };
+  const guideAction = {
+    label: 'Open guide',
+    onPress: () => navigation.popTo('Guide', { stepIndex: 0 }),
+  };
 
   switch (step.status) {
     case 'running':

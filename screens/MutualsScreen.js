@@ -3,7 +3,7 @@ import ImportListScreen from '../components/lists/ImportListScreen';
 import SummaryCard from '../components/lists/SummaryCard';
 import { useOldestAccount } from '../hooks/useImportQueries';
 import { describeMutual } from '../utils/accountDescriptions';
-import { formatShare, formatUtcDate, selectPlural } from '../utils/format';
+import { formatPercentage, formatUtcDate, selectPlural } from '../utils/format';
 import { getImportSource } from '../utils/imports';
 import { getDisplayName } from '../utils/usernames';
 
@@ -17,16 +17,16 @@ export default function MutualsScreen({ importRecord }) {
   const { mutualCount, followingCount, hasLimitedDateRange } = importRecord;
   const source = getImportSource('mutuals', importRecord);
   const { data: oldestMutual } = useOldestAccount(source);
-  const claim = hasLimitedDateRange ? 'Longest-standing in this date range' : 'Longest-standing';
+  const label = hasLimitedDateRange ? 'Longest-standing in this date range' : 'Longest-standing';
 
   const summary = mutualCount > 0 && (
     <SummaryCard
       count={mutualCount}
       headline={selectPlural(mutualCount, 'follow goes both ways', 'follows go both ways')}
       details={[
-        `That’s ${formatShare(mutualCount, followingCount)} of the accounts you follow.`,
+        `That’s ${formatPercentage(mutualCount, followingCount)} of the accounts you follow.`,
         oldestMutual &&
-          `${claim}: ${getDisplayName(oldestMutual.username)}, since ${formatUtcDate(oldestMutual.listedAt)}.`,
+          `${label}: ${getDisplayName(oldestMutual.username)}, since ${formatUtcDate(oldestMutual.listedAt)}.`,
       ]}
     />
   );

@@ -39,7 +39,7 @@ export default function PendingScreen({ importRecord }) {
         )}
         details={[
           oldestRequest &&
-            `The longest wait was ${formatDuration(oldestRequest.listedAt, snapshotDate)} when you exported.`,
+            `The longest wait was ${formatDuration(oldestRequest.listedAt, snapshotDate)} when you ${importRecord.exportedOn ? 'exported' : 'imported'}.`,
         ]}
       />
       <Caption>To cancel a request, open the profile in Instagram and tap Requested.</Caption>

@@ -15,12 +15,12 @@ export function throwIfAborted(signal) {
 export async function runUntilAborted(task, signal) {
   throwIfAborted(signal);
   let handleAbort;
-  const abortion = new Promise((resolve, reject) => {
+  const abortPromise = new Promise((resolve, reject) => {
     handleAbort = () => reject(new AbortError());
   });
   signal?.addEventListener('abort', handleAbort);
   try {
-    return await Promise.race([task(), abortion]);
+    return await Promise.race([task(), abortPromise]);
   } finally {
     signal?.removeEventListener('abort', handleAbort);
   }

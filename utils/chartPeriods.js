@@ -1,6 +1,7 @@
+import { MONTHS_PER_YEAR } from '../constants/time';
 import { getMonthIndex } from './duration';
 
-const MONTHS_PER_PERIOD = { month: 1, year: 12 };
+const MONTHS_PER_PERIOD = { month: 1, year: MONTHS_PER_YEAR };
 const SCALE_SECTION_COUNT = 4;
 const SCALE_STEP_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 
@@ -18,7 +19,9 @@ export function groupIntoPeriods(monthCounts, grouping) {
 
   const periods = Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => {
     const monthIndex = (firstIndex + offset) * periodLength;
-    const startDate = new Date(Date.UTC(Math.floor(monthIndex / 12), monthIndex % 12));
+    const startDate = new Date(
+      Date.UTC(Math.floor(monthIndex / MONTHS_PER_YEAR), monthIndex % MONTHS_PER_YEAR),
+    );
     return { startsAt: startDate.toISOString(), followerCount: 0 };
   });
   for (const monthCount of monthCounts) {

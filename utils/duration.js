@@ -1,7 +1,5 @@
-import { MS_PER_DAY } from '../constants/time';
+import { MONTHS_PER_YEAR, MS_PER_DAY } from '../constants/time';
 import { formatQuantity } from './format';
-
-const MONTHS_PER_YEAR = 12;
 
 /** Counts months since year 0, in UTC. */
 export function getMonthIndex(date) {

@@ -42,7 +42,7 @@ export function formatQuantity(count, singular, plural) {
 }
 
 /** Formats `part` of `total` as a whole percentage that is 0% or 100% only when exactly so. */
-export function formatShare(part, total) {
+export function formatPercentage(part, total) {
   const ratio = total === 0 ? 0 : part / total;
   if (ratio > 0 && ratio < 0.01) return `<${PERCENT_FORMAT.format(0.01)}`;
   if (ratio > 0.99 && ratio < 1) return `>${PERCENT_FORMAT.format(0.99)}`;

@@ -1,6 +1,6 @@
 export const MAX_USERNAME_LENGTH = 30;
 
-const USERNAME_PATTERN = /^[a-z0-9._]{1,30}$/i;
+const USERNAME_PATTERN = new RegExp(`^[a-z0-9._]{1,${MAX_USERNAME_LENGTH}}$`, 'i');
 const DELETED_ACCOUNT_PREFIX = '__deleted__';
 
 /** Normalizes a typed username or search term: no whitespace, no leading `@`, lower case. */

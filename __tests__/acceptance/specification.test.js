@@ -218,7 +218,7 @@ test('check 12: year grouping of 2021–2024 shows 4 bars that sum to the dated 
 
   expect(getChartValues()).toEqual([3, 1, 4, 2]);
   expect(
-    screen.getByRole('slider', {
+    screen.getByRole('adjustable', {
       name: /^Bar chart of 10 followers in 4 years, from 2021 to 2024/,
     }),
   ).toBeOnTheScreen();

@@ -38,15 +38,15 @@ test('shows the value of a tapped bar', async () => {
   await openChart();
   await layOutChart();
   await fireAndSettle(screen.getByText('Jan 2022', { includeHiddenElements: true }), 'press');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'January 2022, 3 followers',
   });
 });
 
 test('lets a screen reader step back from the latest period', async () => {
   await openChart();
-  await performAccessibilityAction(screen.getByRole('slider'), 'decrement');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  await performAccessibilityAction(screen.getByRole('adjustable'), 'decrement');
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'February 2022, 0 followers',
   });
 });

@@ -67,7 +67,7 @@ test.each([
 
 test('two exports with the same lists have their own state', async () => {
   await openCompare([FEBRUARY_EXPORT, UNCHANGED_MARCH_EXPORT]);
-  expect(getHeading('No changes')).toBeOnTheScreen();
+  expect(getHeading('No follower changes')).toBeOnTheScreen();
 });
 
 test('a limited date range is pointed out', async () => {

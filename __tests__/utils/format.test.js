@@ -4,7 +4,7 @@ import {
   formatLocalDate,
   formatLocalTime,
   formatQuantity,
-  formatShare,
+  formatPercentage,
   formatUtcDate,
   formatUtcMonthAndYear,
 } from '../../utils/format';
@@ -47,8 +47,8 @@ test.each([
   [1, 3, '33%'],
   [999, 1000, '>99%'],
   [1000, 1000, '100%'],
-])('formatShare formats %i of %i as "%s"', (part, total, expected) => {
-  expect(formatShare(part, total)).toBe(expected);
+])('formatPercentage formats %i of %i as "%s"', (part, total, expected) => {
+  expect(formatPercentage(part, total)).toBe(expected);
 });
 
 test.each([

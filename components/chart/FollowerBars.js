@@ -50,16 +50,24 @@ export default function FollowerBars({ periods, grouping, selectedIndex, onSelec
   const unusedWidth = Math.max(0, plotWidth - periods.length * (barWidth + BAR_SPACING));
   const { step, sectionCount } = getChartScale(getLargestPeriod(periods).followerCount);
 
+  const maxValue = step * sectionCount;
+
   const bars = periods.map((period, index) => {
     const restingColor = period.followerCount === 0 ? palette.border : palette.mutedAccent;
+    const heightAboveBar =
+      CHART_HEIGHT * (1 - period.followerCount / maxValue) + VALUE_LABEL_HEIGHT;
     return {
       value: period.followerCount,
       frontColor: index === selectedIndex ? palette.accent : restingColor,
       onPress: () => onSelect(index),
+      // The label fills the column above its bar, so that a short bar is as easy to tap as a tall one.
       topLabelComponent: () => (
-        <BarLabel isSelected={index === selectedIndex} style={styles.valueLabel}>
-          {formatCompactCount(period.followerCount)}
-        </BarLabel>
+        <View collapsable={false} style={[styles.column, { height: heightAboveBar }]}>
+          {' '}
+          <BarLabel isSelected={index === selectedIndex} style={styles.valueLabel}>
+            {formatCompactCount(period.followerCount)}
+          </BarLabel>
+        </View>
       ),
       labelComponent: () => (
         <BarLabel isSelected={index === selectedIndex}>
@@ -89,8 +97,9 @@ export default function FollowerBars({ periods, grouping, selectedIndex, onSelec
           // Centers the bars: the library applies this padding twice.
           initialSpacing={(BAR_SPACING + unusedWidth) / 4}
           endSpacing={0}
+          allowFontScaling={false}
           activeOpacity={0.6}
-          maxValue={step * sectionCount}
+          maxValue={maxValue}
           noOfSections={sectionCount}
           yAxisLabelTexts={Array.from({ length: sectionCount + 1 }, (_, index) =>
             formatCompactCount(index * step),
@@ -116,8 +125,8 @@ const useStyles = createStylesHook((palette) => ({
   container: { minHeight: CHART_HEIGHT + 56 },
   axisText: { fontFamily: FONT_FAMILY.regular, fontSize: 11, color: palette.mutedText },
   barLabel: { fontSize: 11, lineHeight: 14 },
+  column: { width: MIN_BAR_WIDTH + BAR_SPACING, justifyContent: 'flex-end' },
   valueLabel: {
-    width: MIN_BAR_WIDTH + BAR_SPACING,
     marginBottom: 3,
     fontFamily: FONT_FAMILY.semiBold,
   },

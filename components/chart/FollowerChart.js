@@ -37,7 +37,8 @@ export default function FollowerChart({ periods, grouping, datedCount }) {
       <Card style={styles.card}>
         <View
           accessible
-          role="slider"
+          // `role="slider"` gets no adjustable trait on iOS.
+          accessibilityRole="adjustable"
           aria-label={summary}
           aria-valuetext={describePeriod(selectedPeriod)}
           accessibilityActions={ADJUST_ACTIONS}
@@ -50,7 +51,7 @@ export default function FollowerChart({ periods, grouping, datedCount }) {
           <View style={styles.valueLine}>
             <CountText count={selectedPeriod.followerCount} variant="largeTitle" />
             <AppText variant="secondary" color="mutedText">
-              of your followers joined
+              of your followers started following you
             </AppText>
           </View>
         </View>

@@ -5,6 +5,9 @@ function Term({ children }) {
   return <AppText variant="emphasis">{children}</AppText>;
 }
 
+/** The step that shows the choices on Instagram's export form. */
+export const OPTIONS_STEP_INDEX = 1;
+
 export const GUIDE_STEPS = [
   {
     Illustration: MenuIllustration,

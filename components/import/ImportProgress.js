@@ -19,23 +19,37 @@ const STAGE_LABELS = {
 };
 const STAGES = Object.keys(STAGE_LABELS);
 
+const SPOKEN_STATES = { done: 'done', active: 'in progress', waiting: 'waiting' };
+
+function getStageState(stage, currentStage) {
+  if (stage === currentStage) return 'active';
+  return STAGES.indexOf(stage) < STAGES.indexOf(currentStage) ? 'done' : 'waiting';
+}
+
 function StageIndicator({ state }) {
   const palette = usePalette();
-  if (state === 'in progress') return <ActivityIndicator color={palette.accentText} />;
+  if (state === 'active') return <ActivityIndicator color={palette.accentText} />;
   if (state === 'done') return <Icon name="checkmark-circle" size={24} color="accentText" />;
   return <Icon name="ellipse-outline" size={24} color="border" />;
 }
 
 function StageRow({ stage, step }) {
-  const offset = STAGES.indexOf(stage) - STAGES.indexOf(step.stage);
-  const state = ['done', 'in progress', 'waiting'][Math.sign(offset) + 1];
-  const hasFileCount = offset === 0 && step.totalCount > 0;
+  const state = getStageState(stage, step.stage);
+  const hasFileCount = state === 'active' && step.totalCount > 0;
   return (
-    <View accessible aria-label={`${STAGE_LABELS[stage]}, ${state}`} style={styles.stage}>
+    <View
+      accessible
+      aria-label={`${STAGE_LABELS[stage]}, ${SPOKEN_STATES[state]}`}
+      style={styles.stage}
+    >
       <View style={styles.indicator}>
         <StageIndicator state={state} />
       </View>
-      <AppText variant="strong" color={offset > 0 ? 'mutedText' : 'text'} style={styles.label}>
+      <AppText
+        variant="strong"
+        color={state === 'waiting' ? 'mutedText' : 'text'}
+        style={styles.label}
+      >
         {STAGE_LABELS[stage]}
       </AppText>
       {hasFileCount && (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useStoredData } from '../../contexts/StoredDataContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { getOwnerUsernames } from '../../utils/imports';
 import {
   isValidUsername,
@@ -20,6 +21,7 @@ const VALIDATION_MESSAGE = `Use 1–${MAX_USERNAME_LENGTH} letters, digits, dots
 
 export default function OwnerForm({ suggestedUsername, onSubmit, onCancel }) {
   const { imports } = useStoredData();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState(suggestedUsername ?? '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const username = normalizeTypedUsername(text);
@@ -28,7 +30,7 @@ export default function OwnerForm({ suggestedUsername, onSubmit, onCancel }) {
   const knownUsernames = getOwnerUsernames(imports);
   useAnnouncement(hasError && VALIDATION_MESSAGE);
 
-  function submit() {
+  function submitUsername() {
     setHasSubmitted(true);
     if (isValid) onSubmit(username);
   }
@@ -42,15 +44,18 @@ export default function OwnerForm({ suggestedUsername, onSubmit, onCancel }) {
         footer={
           <View style={styles.buttons}>
             <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.button} />
-            <Button label="Continue" onPress={submit} style={styles.button} />
+            <Button label="Continue" onPress={submitUsername} style={styles.button} />
           </View>
         }
       >
-        <Headline
-          illustration={PeopleIllustration}
-          title="Whose export is this?"
-          message="The name keeps this account’s imports together, so you can compare them later."
-        />
+        {/* Above the keyboard, a small phone has room only for the field and its error. */}
+        {!isKeyboardVisible && (
+          <Headline
+            illustration={PeopleIllustration}
+            title="Whose export is this?"
+            message="The name keeps this account’s imports together, so you can compare them later."
+          />
+        )}
         <View style={styles.field}>
           <AppText variant="label" color="mutedText" aria-hidden>
             Instagram username
@@ -64,7 +69,7 @@ export default function OwnerForm({ suggestedUsername, onSubmit, onCancel }) {
             value={text}
             isInvalid={hasError}
             onChangeText={setText}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitUsername}
           />
           {hasError && (
             <AppText variant="secondary" color="negative" role="alert">

@@ -48,6 +48,17 @@ const ERROR_DESCRIBERS = {
     title: 'This ZIP holds more than one export',
     message: 'Import one account’s export at a time, as Instagram gave it to you.',
   }),
+  PICKER_FAILED: () => ({
+    illustration: DamagedFileIllustration,
+    title: 'File could not be opened',
+    message:
+      'Your phone couldn’t hand it over. If it’s in cloud storage, download it first, and check that you have free space.',
+  }),
+  RELOAD_FAILED: () => ({
+    illustration: StorageIllustration,
+    title: 'Your results could not be shown',
+    message: 'The import is saved. Close Bothways and open it again to see it.',
+  }),
   STORAGE_FAILED: () => ({
     illustration: StorageIllustration,
     title: 'This import could not be saved',
@@ -55,7 +66,7 @@ const ERROR_DESCRIBERS = {
   }),
 };
 
-/** Returns the ImportMessage props for a failed result of importFile. */
+/** Returns the ImportMessage props for a failed step of the import flow. */
 export function describeImportError(result) {
   return ERROR_DESCRIBERS[result.errorCode](result);
 }

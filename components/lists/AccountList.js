@@ -69,8 +69,8 @@ export default function AccountList({
       description={describeAccount(account)}
       isMutual={isMutual?.(account)}
       isExiting={account.username === hiding.exitingUsername}
-      onHide={rowAction === 'hide' ? hiding.hide : undefined}
-      onUnhide={rowAction === 'unhide' ? hiding.unhide : undefined}
+      onHide={rowAction === 'hide' ? hiding.hideAccount : undefined}
+      onUnhide={rowAction === 'unhide' ? hiding.unhideAccount : undefined}
     />
   );
 

@@ -40,7 +40,7 @@ export default function EarliestFollowerCard({ importRecord }) {
         )}
       </Card>
       <TileRow>
-        <Tile icon="time-outline" title="Following for">
+        <Tile icon="time-outline" title="Follower for">
           <AppText variant="value">
             {formatDuration(followedAt, getSnapshotDate(importRecord))}
           </AppText>

@@ -6,7 +6,7 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 
 function describeChange(difference) {
-  if (difference === 0) return { color: 'mutedText', text: 'Same', spokenText: 'No change' };
+  if (difference === 0) return { color: 'mutedText', text: 'No change', spokenText: 'No change' };
   const text = formatCount(Math.abs(difference));
   return difference < 0
     ? { icon: 'arrow-down', color: 'positive', text, spokenText: `${text} fewer` }

@@ -13,9 +13,9 @@ function getWording({ earliestFollower, hasLimitedDateRange, followerCount }) {
       followerCount === 0 ? 'No followers in this file' : 'No follow dates in this file';
     return { title: 'Earliest follower', value };
   }
-  const claim = hasLimitedDateRange ? 'Earliest in this date range' : 'Earliest follower';
+  const label = hasLimitedDateRange ? 'Earliest in this date range' : 'Earliest follower';
   return {
-    title: `${claim} · ${formatUtcDate(earliestFollower.followedAt)}`,
+    title: `${label} · ${formatUtcDate(earliestFollower.followedAt)}`,
     value: getDisplayName(earliestFollower.username),
   };
 }

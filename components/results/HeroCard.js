@@ -1,24 +1,24 @@
 import { View } from 'react-native';
-import { useIsNewImport } from '../../contexts/ImportFlowContext';
+import { useImportCompletedTime } from '../../contexts/ImportFlowContext';
 import { useCountUp } from '../../hooks/useCountUp';
 import { createStylesHook } from '../../hooks/useTheme';
-import { formatCount, formatShare, selectPlural } from '../../utils/format';
+import { formatCount, formatPercentage, selectPlural } from '../../utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
 import CountText from '../CountText';
 import StatRow from '../StatRow';
 import ChangeBadge from './ChangeBadge';
 
-function describeShare({ nonFollowerCount, hiddenNonFollowerCount, followingCount }) {
-  const share = `${formatShare(nonFollowerCount, followingCount)} of the accounts you follow`;
-  if (hiddenNonFollowerCount === 0) return share;
-  return `${share} · ${formatCount(hiddenNonFollowerCount)} more hidden`;
+function describePercentage({ nonFollowerCount, hiddenNonFollowerCount, followingCount }) {
+  const percentage = `${formatPercentage(nonFollowerCount, followingCount)} of the accounts you follow`;
+  if (hiddenNonFollowerCount === 0) return percentage;
+  return `${percentage} · ${formatCount(hiddenNonFollowerCount)} more hidden`;
 }
 
 export default function HeroCard({ importRecord, baselineImport, onOpen }) {
   const styles = useStyles();
   const { nonFollowerCount, followerCount, followingCount, mutualCount } = importRecord;
-  const displayedCount = useCountUp(nonFollowerCount, useIsNewImport(importRecord.id));
+  const displayedCount = useCountUp(nonFollowerCount, useImportCompletedTime(importRecord.id));
   const sentence = `${selectPlural(nonFollowerCount, 'doesn’t', 'don’t')} follow you back`;
 
   return (
@@ -46,7 +46,7 @@ export default function HeroCard({ importRecord, baselineImport, onOpen }) {
         <View style={[styles.barTrack, { flex: Math.max(followingCount, 1) - displayedCount }]} />
       </View>
       <AppText variant="secondary" color="mutedText">
-        {describeShare(importRecord)}
+        {describePercentage(importRecord)}
       </AppText>
       <StatRow
         stats={[

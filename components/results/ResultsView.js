@@ -12,8 +12,8 @@ import DateRangeNotice from '../DateRangeNotice';
 import Footnote from '../Footnote';
 import HiddenIllustration from '../illustrations/HiddenIllustration';
 import MutualIllustration from '../illustrations/MutualIllustration';
-import PeopleIllustration from '../illustrations/PeopleIllustration';
 import AccountList from '../lists/AccountList';
+import { NO_FOLLOWING_STATE } from '../lists/noFollowingState';
 import { Screen } from '../Screen';
 import EarliestFollowerTile from './EarliestFollowerTile';
 import HeroCard from './HeroCard';
@@ -22,13 +22,7 @@ import ResultsTiles from './ResultsTiles';
 import Shortcuts from './Shortcuts';
 
 function getEmptyState({ followingCount, hiddenNonFollowerCount }) {
-  if (followingCount === 0) {
-    return {
-      illustration: PeopleIllustration,
-      title: 'You don’t follow anyone',
-      message: 'This file lists no accounts that you follow.',
-    };
-  }
+  if (followingCount === 0) return NO_FOLLOWING_STATE;
   if (hiddenNonFollowerCount > 0) {
     return {
       illustration: HiddenIllustration,

@@ -1,4 +1,4 @@
-import { Image, View } from 'react-native';
+import { Image, Platform, View } from 'react-native';
 import { APP_ICONS, DEFAULT_ICON_NAME } from '../../constants/appIcons';
 import { useEntitlement } from '../../contexts/EntitlementContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -7,6 +7,7 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useOpenPaywall } from '../../hooks/useOpenPaywall';
 import { useReportFailure } from '../../hooks/useReportFailure';
 import { createStylesHook } from '../../hooks/useTheme';
+import AppText from '../AppText';
 import Touchable from '../Touchable';
 import SettingsGroup from './SettingsGroup';
 
@@ -57,6 +58,11 @@ export default function AppIconGroup() {
           </Touchable>
         ))}
       </View>
+      {isPremium && Platform.OS === 'android' && (
+        <AppText variant="secondary" color="mutedText" style={styles.note}>
+          Bothways may close when the icon changes.
+        </AppText>
+      )}
     </SettingsGroup>
   );
 }
@@ -68,6 +74,7 @@ const useStyles = createStylesHook((palette) => ({
     paddingHorizontal: 4,
     paddingVertical: 10,
   },
+  note: { paddingHorizontal: 16, paddingBottom: 12 },
   option: { padding: 3, borderRadius: 19, borderWidth: 2, borderColor: palette.card },
   selectedOption: { borderColor: palette.accent },
   preview: { width: 58, height: 58, borderRadius: 14, borderWidth: 1, borderColor: palette.border },

@@ -27,7 +27,7 @@ export default function DataGroup() {
     setToast({ message: STORE_MESSAGES[await services.entitlementService.restore()] });
   }
 
-  async function deleteEverything() {
+  async function confirmDeletion() {
     await deleteAllData(services).finally(reloadStoredData);
     navigation.popToTop();
   }
@@ -70,7 +70,7 @@ export default function DataGroup() {
           title="Delete all data?"
           message="Every import, hidden account and setting is removed from this phone for good. Your own ZIP files and any subscription stay as they are."
           confirmLabel="Delete everything"
-          onConfirm={deleteEverything}
+          onConfirm={confirmDeletion}
           onClose={() => setIsConfirming(false)}
         />
       )}

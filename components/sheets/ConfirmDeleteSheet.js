@@ -17,7 +17,7 @@ export default function ConfirmDeleteSheet({ title, message, confirmLabel, onCon
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isDismissible={!isDeleting} onClose={onClose}>
       <AppText color="mutedText" style={styles.message}>
         {message}
       </AppText>

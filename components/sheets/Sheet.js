@@ -3,31 +3,48 @@ import { useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, SCREEN_MARGIN } from '../../constants/layout';
+import { useRegisterSheet } from '../../contexts/SheetContext';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../AppText';
 
 const MAX_HEIGHT_RATIO = 0.85;
+const OPEN_INDEX = 0;
+const BACKDROP_PROPS = { appearsOnIndex: OPEN_INDEX, disappearsOnIndex: -1, opacity: 0.6 };
 
-function Backdrop(props) {
+function ClosingBackdrop(props) {
+  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} accessibilityLabel="Close" />;
+}
+
+// pressBehavior 'none' would let touches through to the screen, so a tap snaps to the open index.
+function InertBackdrop(props) {
   return (
     <BottomSheetBackdrop
       {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel="Close"
+      {...BACKDROP_PROPS}
+      accessible={false}
+      pressBehavior={OPEN_INDEX}
     />
   );
 }
 
-/** A bottom sheet that is open while it is mounted. The parent unmounts it in `onClose`. */
-export default function Sheet({ title, onClose, children }) {
+/**
+ * A bottom sheet that is open while it is mounted. The parent unmounts it in `onClose`, which the
+ * user can trigger only while `isDismissible`.
+ */
+export default function Sheet({ title, isDismissible = true, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef(null);
-  useAndroidBack(true, onClose);
+  useRegisterSheet();
+  useAnnouncement(title);
+
+  function requestClose() {
+    if (isDismissible) onClose();
+  }
+  useAndroidBack(true, requestClose);
 
   useEffect(() => modalRef.current.present(), []);
 
@@ -42,7 +59,8 @@ export default function Sheet({ title, onClose, children }) {
       ref={modalRef}
       // The default, true, makes the whole sheet one element for a screen reader.
       accessible={false}
-      backdropComponent={Backdrop}
+      backdropComponent={isDismissible ? ClosingBackdrop : InertBackdrop}
+      enablePanDownToClose={isDismissible}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
@@ -51,8 +69,9 @@ export default function Sheet({ title, onClose, children }) {
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
-          onAccessibilityEscape={onClose}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
+          onAccessibilityEscape={requestClose}
           style={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
         >
           <AppText variant="value" role="heading">

@@ -70,7 +70,7 @@ for (const followerCount of FOLLOWER_COUNTS) {
       ['Pending', /^Pending requests/, /Sent /],
       ['Earliest follower', /^Earliest follower/, /Next earliest\s+[\d,]+ accounts/],
       ['Compare', /^Compare/, /New followers\s+[\d,]+ accounts/],
-      ['Chart', 'Chart', /followers joined[^]*Jan\n/],
+      ['Chart', 'Chart', /started following you[^]*Jan\n/],
     ];
     for (let repeat = 0; repeat < REPEAT_COUNT; repeat += 1) {
       await measure('Launch, to the first rows', () => page.reload(), /You followed/);

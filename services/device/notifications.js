@@ -15,7 +15,8 @@ const FOREGROUND_BEHAVIOR = {
 export function createNotifications() {
   let library;
 
-  // Loaded on first use, because importing expo-notifications subscribes to push-token events.
+  // Importing expo-notifications has side effects, which an entry point that hands in another
+  // implementation must not trigger.
   function loadLibrary() {
     if (!library) {
       library = require('expo-notifications');

@@ -8,7 +8,7 @@ import {
 } from '../../dev/exports/buildExport';
 import { memoryFiles } from '../../dev/exports/memoryFiles';
 import { interceptConnection } from '../../dev/node/interceptConnection';
-import { restartApp, runAndSettle, startApp } from '../support/appLifecycle';
+import { advanceTime, restartApp, runAndSettle, startApp } from '../support/appLifecycle';
 import { createGate } from '../support/createGate';
 import {
   createAccounts,
@@ -35,6 +35,7 @@ import {
   importFile,
   pressButton,
   pressRapidly,
+  searchUsernames,
   selectOption,
   typeText,
 } from '../support/userActions';
@@ -54,6 +55,34 @@ describe('starting an import', () => {
 
     await importExport(device, createExport());
     expect(getNonFollowerCount()).toBe(2);
+  });
+
+  test('"Open guide" starts the Guide again after an import from its last step', async () => {
+    const device = await startApp();
+    await pressButton('How to get your file');
+    await pressButton('Next');
+    await pressButton('Next');
+    await importFile(device, NOT_A_ZIP);
+
+    await pressButton('Open guide');
+    expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+  });
+
+  test('a picker failure names its own cause', async () => {
+    const device = await startApp();
+    device.picker.pickFile.mockRejectedValueOnce(new Error('provider is offline'));
+    await pressButton('Import ZIP');
+    expect(screen.getByText(/If it’s in cloud storage, download it first/)).toBeOnTheScreen();
+  });
+
+  test('the count of a new import does not rise a second time', async () => {
+    const device = await startApp({ isPremium: true });
+    await importExport(device, createExport({ nonFollowerCount: 30 }));
+    await advanceTime(1000);
+    await searchUsernames('002');
+
+    await pressButton('Cancel search');
+    expect(screen.getByTestId('hero-count')).toHaveTextContent('30');
   });
 
   test('a cancelled picker returns silently', async () => {

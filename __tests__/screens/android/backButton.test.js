@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { runAndSettle, startApp } from '../../support/appLifecycle';
+import { createGate } from '../../support/createGate';
 import { createExport } from '../../support/exportFixtures';
 import { getButton, getListedNames, queryButton, queryWelcome } from '../../support/screenQueries';
 import { importExport, pressButton, searchUsernames } from '../../support/userActions';
@@ -18,6 +19,17 @@ test('closes a sheet before it leaves the screen', async () => {
 
   await pressBackButton();
   expect(queryWelcome()).toBeOnTheScreen();
+});
+
+test('does not close a sheet whose delete is running', async () => {
+  const device = await startApp();
+  device.files.deleteCachedFiles.mockReturnValueOnce(createGate().promise);
+  await pressButton('Settings');
+  await pressButton('Delete all data');
+  await pressButton('Delete everything');
+
+  await pressBackButton();
+  expect(getButton('Delete everything')).toBeBusy();
 });
 
 test('ends a search', async () => {

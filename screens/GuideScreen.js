@@ -5,8 +5,9 @@ import { GUIDE_STEPS } from '../components/guide/guideSteps';
 import PageDots from '../components/guide/PageDots';
 import Icon from '../components/Icon';
 import { ScrollScreen } from '../components/Screen';
+import TileRow, { useTileFlex } from '../components/TileRow';
 import Touchable from '../components/Touchable';
-import { GAP, TOUCH_TARGET } from '../constants/layout';
+import { TOUCH_TARGET } from '../constants/layout';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOpenUrl } from '../hooks/useOpenUrl';
 import { useStartImport } from '../hooks/useStartImport';
@@ -15,6 +16,7 @@ const EXPORT_PAGE_URL = 'https://accountscenter.instagram.com/info_and_permissio
 
 export default function GuideScreen({ navigation, route }) {
   const startImport = useStartImport();
+  const tileFlex = useTileFlex();
   const openUrl = useOpenUrl();
   const stepIndex = route.params?.stepIndex ?? 0;
   const setStepIndex = (index) => navigation.setParams({ stepIndex: index });
@@ -26,7 +28,7 @@ export default function GuideScreen({ navigation, route }) {
   const footer = (
     <>
       <PageDots pageCount={GUIDE_STEPS.length} pageIndex={stepIndex} />
-      <View style={styles.buttons}>
+      <TileRow>
         {stepIndex > 0 && (
           <Button
             label="Previous"
@@ -37,9 +39,9 @@ export default function GuideScreen({ navigation, route }) {
         <Button
           label={isLastStep ? 'Import ZIP' : 'Next'}
           onPress={isLastStep ? startImport : () => setStepIndex(stepIndex + 1)}
-          style={styles.primaryButton}
+          style={tileFlex}
         />
-      </View>
+      </TileRow>
     </>
   );
 
@@ -72,6 +74,4 @@ const styles = StyleSheet.create({
   stepLabel: { marginTop: 16 },
   link: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
   linkText: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', gap: GAP },
-  primaryButton: { flex: 1 },
 });

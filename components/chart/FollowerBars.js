@@ -63,7 +63,6 @@ export default function FollowerBars({ periods, grouping, selectedIndex, onSelec
       // The label fills the column above its bar, so that a short bar is as easy to tap as a tall one.
       topLabelComponent: () => (
         <View collapsable={false} style={[styles.column, { height: heightAboveBar }]}>
-          {' '}
           <BarLabel isSelected={index === selectedIndex} style={styles.valueLabel}>
             {formatCompactCount(period.followerCount)}
           </BarLabel>

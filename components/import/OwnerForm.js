@@ -15,6 +15,7 @@ import ChipGroup from '../ChipGroup';
 import Headline from '../Headline';
 import PeopleIllustration from '../illustrations/PeopleIllustration';
 import { ScrollScreen } from '../Screen';
+import TileRow, { useTileFlex } from '../TileRow';
 import UsernameField from '../UsernameField';
 
 const VALIDATION_MESSAGE = `Use 1–${MAX_USERNAME_LENGTH} letters, digits, dots or underscores.`;
@@ -22,6 +23,7 @@ const VALIDATION_MESSAGE = `Use 1–${MAX_USERNAME_LENGTH} letters, digits, dots
 export default function OwnerForm({ suggestedUsername, onSubmit, onCancel }) {
   const { imports } = useStoredData();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const tileFlex = useTileFlex();
   const [text, setText] = useState(suggestedUsername ?? '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const username = normalizeTypedUsername(text);
@@ -42,10 +44,10 @@ export default function OwnerForm({ suggestedUsername, onSubmit, onCancel }) {
         hasHeader={false}
         isCentered
         footer={
-          <View style={styles.buttons}>
-            <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.button} />
-            <Button label="Continue" onPress={submitUsername} style={styles.button} />
-          </View>
+          <TileRow>
+            <Button label="Cancel" variant="secondary" onPress={onCancel} style={tileFlex} />
+            <Button label="Continue" onPress={submitUsername} style={tileFlex} />
+          </TileRow>
         }
       >
         {/* Above the keyboard, a small phone has room only for the field and its error. */}
@@ -93,6 +95,4 @@ export default function OwnerForm({ suggestedUsername, onSubmit, onCancel }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   field: { gap: 6 },
-  buttons: { flexDirection: 'row', gap: 10 },
-  button: { flexGrow: 1 },
 });

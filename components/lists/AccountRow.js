@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { ROW_HEIGHT, SCREEN_MARGIN } from '../../constants/layout';
 import { ROW_EXIT_DURATION_MS } from '../../hooks/useHiding';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import { createStylesHook } from '../../hooks/useTheme';
 import { getDisplayName, getProfileUrl, isDeletedAccount } from '../../utils/usernames';
 import AppText from '../AppText';
@@ -18,6 +19,7 @@ export default function AccountRow({
   onUnhide,
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const openUrl = useOpenUrl();
   const displayName = getDisplayName(username);
   const isDeleted = isDeletedAccount(username);
@@ -29,8 +31,8 @@ export default function AccountRow({
 
   return (
     <Animated.View testID="account-row" style={[styles.row, exitStyle]}>
-      <Avatar username={username} />
-      <View accessible style={styles.text}>
+      {!isLargeText && <Avatar username={username} />}
+      <View accessible style={[styles.text, !isLargeText && styles.besideAvatar]}>
         <View style={styles.nameLine}>
           <AppText
             testID="account-name"
@@ -88,7 +90,8 @@ const useStyles = createStylesHook((palette) => ({
     paddingRight: 6,
     paddingVertical: 8,
   },
-  text: { flex: 1, gap: 2, marginLeft: 12 },
+  text: { flex: 1, gap: 2 },
+  besideAvatar: { marginLeft: 12 },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   name: { maxWidth: '100%' },
   badge: {

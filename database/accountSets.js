@@ -42,8 +42,9 @@ export const ACCOUNT_SETS = {
   nonFollowers: `${selectEntries('$importKey', following)}
     AND NOT ${buildMembershipTest('$importKey', followers)} AND NOT ${IS_HIDDEN}`,
 
+  // NOT IN probes a small temporary index instead of the whole table, once per follower.
   followersNotFollowed: `${selectEntries('$importKey', followers)}
-    AND NOT ${buildMembershipTest('$importKey', following)}`,
+    AND entry.username NOT IN (SELECT username FROM (${selectEntries('$importKey', following)}))`,
 
   nextEarliestFollowers: `${selectEntries('$importKey', followers)}
     AND entry.timestamp IS NOT NULL

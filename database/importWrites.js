@@ -20,13 +20,12 @@ async function insertEntries(connection, { importKey, parsedExport, signal }) {
   for (const [listName, list] of Object.entries(ENTRY_LIST)) {
     for (const batch of parsedExport[listName]?.batches ?? []) {
       throwIfAborted(signal);
-      // Bytes are bound with one copy, whereas a string is transcoded first. SQLite's grammar
-      // requires a WHERE clause between a SELECT and ON CONFLICT.
+      // SQLite's grammar requires a WHERE clause between a SELECT and ON CONFLICT.
       await connection.runAsync(
         `INSERT INTO entries (import_key, list, username, timestamp)
          SELECT $importKey, $list, key, value FROM json_each(CAST($batch AS TEXT)) WHERE true
          ON CONFLICT DO UPDATE SET timestamp = excluded.timestamp WHERE timestamp IS NULL`,
-        { $importKey: importKey, $list: list, $batch: new TextEncoder().encode(batch) },
+        { $importKey: importKey, $list: list, $batch: batch },
       );
     }
   }

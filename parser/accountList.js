@@ -4,11 +4,11 @@ import { createRecordReader, getRecords } from './records';
 const RECORDS_PER_BATCH = 2000;
 
 /**
- * Accounts are held as JSON text, which takes less memory than a Map and which SQLite
+ * Accounts are held as UTF-8 JSON, which stays outside the garbage-collected heap and which SQLite
  * reads directly. A username can repeat; the database keeps one row for it.
  *
  * @typedef {object} AccountList
- * @property {string[]} batches JSON objects that map a username to epoch seconds or null.
+ * @property {Uint8Array[]} batches JSON objects that map a username to epoch seconds or null.
  * @property {number | null} oldestTimestamp
  * @property {number | null} newestTimestamp
  */
@@ -22,7 +22,7 @@ function addBatch(list, accounts) {
   const members = accounts.map(
     ({ username, timestamp }) => `${JSON.stringify(username)}:${timestamp}`,
   );
-  list.batches.push(`{${members.join(',')}}`);
+  list.batches.push(new TextEncoder().encode(`{${members.join(',')}}`));
 
   for (const { timestamp } of accounts) {
     if (timestamp === null) continue;
@@ -57,5 +57,8 @@ export async function addListFile(list, json, scheduler) {
 
 /** Expands `list` to a Map of timestamps by username. Too slow for a long follower list. */
 export function getTimestampsByUsername(list) {
-  return new Map(list.batches.flatMap((batch) => Object.entries(JSON.parse(batch))));
+  const decoder = new TextDecoder();
+  return new Map(
+    list.batches.flatMap((batch) => Object.entries(JSON.parse(decoder.decode(batch)))),
+  );
 }

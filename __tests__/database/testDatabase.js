@@ -11,7 +11,7 @@ export const OTHER_OWNER = 'other.owner';
 export const HIDDEN_TIMESTAMP = 1_767_225_600;
 
 const toParsedList = (timestampsByUsername) => ({
-  batches: [JSON.stringify(timestampsByUsername)],
+  batches: [new TextEncoder().encode(JSON.stringify(timestampsByUsername))],
 });
 
 /** Returns an empty, migrated database with shortcuts for filling and reading it. */

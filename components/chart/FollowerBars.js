@@ -7,6 +7,7 @@ import { createStylesHook, usePalette } from '../../hooks/useTheme';
 import { getChartScale, getLargestPeriod } from '../../utils/chartPeriods';
 import { formatCompactCount, formatUtcMonth, formatUtcYear } from '../../utils/format';
 import AppText from '../AppText';
+import Caption from '../Caption';
 
 const CHART_HEIGHT = 230;
 const VALUE_LABEL_HEIGHT = 20;
@@ -116,12 +117,20 @@ export default function FollowerBars({ periods, grouping, selectedIndex, onSelec
           animationDuration={350}
         />
       )}
+      {containerWidth > 0 && fittedBarWidth < MIN_BAR_WIDTH && (
+        <View style={styles.hint}>
+          <Caption icon="swap-horizontal-outline" isCentered>
+            Swipe for earlier {grouping}s
+          </Caption>
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
   container: { minHeight: CHART_HEIGHT + 56 },
+  hint: { marginBottom: 8 },
   axisText: { fontFamily: FONT_FAMILY.regular, fontSize: 11, color: palette.mutedText },
   barLabel: { fontSize: 11, lineHeight: 14 },
   column: { width: MIN_BAR_WIDTH + BAR_SPACING, justifyContent: 'flex-end' },

@@ -28,12 +28,13 @@ function PreviewRow({ username, isFollowingBack, style }) {
 /** An illustration of a result: one account stands out between two that follow back. */
 export default function WelcomePreview() {
   const styles = useStyles();
+  const frontRow = <PreviewRow username="corner.cafe" style={styles.frontRow} />;
   // A short screen needs the room for the explanation.
-  if (useIsShortScreen()) return null;
+  if (useIsShortScreen()) return <View aria-hidden>{frontRow}</View>;
   return (
     <Card hasGlow aria-hidden style={styles.card}>
       <PreviewRow username="your.friend" isFollowingBack style={[styles.backRow, styles.topRow]} />
-      <PreviewRow username="corner.cafe" style={styles.frontRow} />
+      {frontRow}
       <PreviewRow username="book.club" isFollowingBack style={[styles.backRow, styles.bottomRow]} />
     </Card>
   );

@@ -32,8 +32,10 @@ test('settings', async ({ app, page, capture }) => {
   await app.enablePremium();
   await app.importSamples('second-account');
   await app.tap(/^Hide /);
+  await app.expectText('Undo');
   await app.importSamples('first-month');
   await app.tap(/^Hide /);
+  await app.expectText('Undo');
   await app.tap('Settings');
   const setPermission = (isGranted) =>
     page.evaluate((value) => {

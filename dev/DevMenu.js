@@ -9,7 +9,7 @@ import { formatLocalDate } from '../utils/format';
 import { AD_SERVICES } from './createDevServices';
 import { buildSample } from './buildSample';
 import { SAMPLE_EXPORTS } from './exports/samples';
-import { getDateInDays } from './FakeBilling';
+import { FAKE_PRODUCTS, getDateInDays } from './FakeBilling';
 
 const toOptions = (values) => values.map((value) => ({ value, label: value }));
 
@@ -19,6 +19,11 @@ const DELAY_OPTIONS = [0, 2, 20].map((seconds) => ({
   value: seconds * 1000,
   label: `${seconds} s`,
 }));
+const PRODUCT_COUNT_OPTIONS = [
+  { value: 2, label: 'Both' },
+  { value: 1, label: 'Yearly only' },
+  { value: 0, label: 'None' },
+];
 const EXPIRY_OPTIONS = [
   { value: null, label: 'No subscription' },
   { value: 365, label: 'In a year' },
@@ -39,7 +44,7 @@ export default function DevMenu({ services, adServiceName, onRelaunch, onClose }
   const [billingSettings, setBillingSettings] = useState(billing.getSettings);
   const [sampleId, setSampleId] = useState(null);
   const [isBuilding, setIsBuilding] = useState(false);
-  const { outcome, delayMs, expiresAt } = billingSettings;
+  const { products, outcome, delayMs, expiresAt } = billingSettings;
 
   function configureBilling(changes) {
     billing.configure(changes);
@@ -73,6 +78,12 @@ export default function DevMenu({ services, adServiceName, onRelaunch, onClose }
             options={SAMPLE_OPTIONS}
             selectedValue={sampleId}
             onSelect={queueSample}
+          />
+          <Section
+            title="Store products"
+            options={PRODUCT_COUNT_OPTIONS}
+            selectedValue={products.length}
+            onSelect={(count) => configureBilling({ products: FAKE_PRODUCTS.slice(0, count) })}
           />
           <Section
             title="Store outcome"

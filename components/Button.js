@@ -20,7 +20,7 @@ export default function Button({ label, variant = 'primary', isBusy, isDisabled,
       aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         fill ? { backgroundColor: palette[fill] } : styles.plain,

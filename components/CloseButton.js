@@ -9,7 +9,7 @@ export default function CloseButton({ onPress }) {
       label="Close"
       size={26}
       color="text"
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     />
   );

@@ -6,19 +6,15 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A boxed message with an optional `{ label, onPress }` action. `isWarning` tints it amber. */
-export default function Notice({ icon, message, action, isWarning }) {
+export default function Notice({ icon = 'warning-outline', message, action, isWarning }) {
   const styles = useStyles();
   return (
     <View style={[styles.notice, isWarning && styles.warning]}>
-      <Icon
-        name={icon ?? 'warning-outline'}
-        size={18}
-        color={isWarning ? 'warning' : 'accentText'}
-      />
+      <Icon name={icon} size={18} color={isWarning ? 'warning' : 'accentText'} />
       <View style={styles.content}>
         <AppText variant="secondary">{message}</AppText>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable onPress={action.onPress} style={styles.action}>
             <AppText variant="label" color={isWarning ? 'warning' : 'accentText'}>
               {action.label}
             </AppText>

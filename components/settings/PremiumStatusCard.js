@@ -19,7 +19,7 @@ export default function PremiumStatusCard() {
   const { isPremium, entitlement } = useEntitlement();
   const openPaywall = useOpenPaywall();
   return (
-    <Card accessible onPress={isPremium ? undefined : () => openPaywall()} style={styles.card}>
+    <Card accessible onPress={isPremium ? undefined : openPaywall} style={styles.card}>
       <PremiumIllustration size={46} />
       <View style={styles.text}>
         <AppText variant="strong">{isPremium ? 'Premium is active' : 'Upgrade to Premium'}</AppText>

@@ -11,7 +11,7 @@ export default function Headline({ illustration: Illustration, size = 104, title
   useAnnouncement(title);
   return (
     <View style={styles.container}>
-      {Illustration && <Illustration size={size * scale} />}
+      <Illustration size={size * scale} />
       <AppText variant="title" role="heading" isCentered style={styles.title}>
         {title}
       </AppText>

@@ -1,3 +1,4 @@
+import { getImportSource } from '../utils/imports';
 import { countAccounts } from './accounts';
 import { selectDifference } from './accountSets';
 import { ENTRY_LIST } from './entryLists';
@@ -7,12 +8,7 @@ export function getComparisonSource(setName, earlierImport, laterImport) {
   if (earlierImport.ownerUsername !== laterImport.ownerUsername) {
     throw new Error(`imports ${earlierImport.id} and ${laterImport.id} have different owners`);
   }
-  return {
-    setName,
-    ownerUsername: laterImport.ownerUsername,
-    importKey: laterImport.key,
-    earlierKey: earlierImport.key,
-  };
+  return { ...getImportSource(setName, laterImport), earlierKey: earlierImport.key };
 }
 
 /** Returns the size of each of the four comparison sets, keyed by set name. */

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useSetToast } from '../contexts/ToastContext';
 
@@ -9,12 +8,9 @@ export function useReportFailure() {
   const { haptics } = useServices();
   const setToast = useSetToast();
 
-  return useCallback(
-    (promise, message = SAVE_FAILURE_MESSAGE) =>
-      promise.catch(() => {
-        haptics.playError();
-        setToast({ message });
-      }),
-    [haptics, setToast],
-  );
+  return (promise, message = SAVE_FAILURE_MESSAGE) =>
+    promise.catch(() => {
+      haptics.playError();
+      setToast({ message });
+    });
 }

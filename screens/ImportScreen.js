@@ -41,7 +41,7 @@ export default function ImportScreen({ navigation }) {
     openResults();
   }
 
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
   const guideAction = {
     label: 'Open guide',
     onPress: () => navigation.popTo('Guide', { stepIndex: 0 }),
@@ -49,13 +49,13 @@ export default function ImportScreen({ navigation }) {
 
   switch (step.status) {
     case 'running':
-      return <ImportProgress step={step} onCancel={close} />;
+      return <ImportProgress step={step} onCancel={closeScreen} />;
     case 'needsOwner':
       return (
         <OwnerForm
           suggestedUsername={step.suggestedUsername}
           onSubmit={step.submitAnswer}
-          onCancel={close}
+          onCancel={closeScreen}
         />
       );
     case 'limitedDateRange':
@@ -70,7 +70,7 @@ export default function ImportScreen({ navigation }) {
             label: 'I chose All time, show results',
             onPress: () => step.submitAnswer(true),
           }}
-          onClose={close}
+          onClose={closeScreen}
         />
       );
     case 'duplicate':
@@ -84,7 +84,7 @@ export default function ImportScreen({ navigation }) {
             onPress: () => reportFailure(openDuplicate()),
           }}
           secondaryAction={{ label: 'Choose another file', onPress: startImport }}
-          onClose={close}
+          onClose={closeScreen}
         />
       );
     case 'failed':
@@ -93,7 +93,7 @@ export default function ImportScreen({ navigation }) {
           {...describeImportError(step)}
           primaryAction={{ label: 'Try again', onPress: startImport }}
           secondaryAction={guideAction}
-          onClose={close}
+          onClose={closeScreen}
         />
       );
     default:

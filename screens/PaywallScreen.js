@@ -9,10 +9,12 @@ export default function PaywallScreen({ navigation, route }) {
   const { isPremium } = useEntitlement();
 
   // "Continue" and the automatic close can both fire; only the first finds the screen focused.
-  const close = useCallback(() => {
+  const closeScreen = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();
   }, [navigation]);
 
-  if (isPremium) return <PremiumUnlocked onClose={close} />;
-  return <PremiumOffer subtitle={route.params.subtitle ?? DEFAULT_SUBTITLE} onClose={close} />;
+  if (isPremium) return <PremiumUnlocked onClose={closeScreen} />;
+  return (
+    <PremiumOffer subtitle={route.params.subtitle ?? DEFAULT_SUBTITLE} onClose={closeScreen} />
+  );
 }

@@ -1,4 +1,5 @@
 import { throwIfAborted } from './abort';
+import { sleep } from './sleep';
 
 // Leaves part of a 16 ms frame for rendering and touch events.
 const TIME_SLICE_MS = 12;
@@ -11,7 +12,7 @@ export function createScheduler(signal) {
   async function yieldIfExpired() {
     if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
       // React Native's setImmediate is a microtask, which does not let the UI run.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await sleep(0);
       sliceStartTime = performance.now();
     }
     throwIfAborted(signal);

@@ -4,7 +4,8 @@ import { getComparisonCounts, getComparisonSource } from '../../database/compari
 import { getReadyImports } from '../../database/imports';
 import { toIsoDateTime } from '../../utils/timestamps';
 import { checkProperty, hiddenArbitrary, listsArbitrary } from './arbitraries';
-import { HIDDEN_TIMESTAMP, OTHER_OWNER, getSource } from './testDatabase';
+import { getImportSource } from '../../utils/imports';
+import { HIDDEN_TIMESTAMP, OTHER_OWNER } from './testDatabase';
 
 // A set is an object of timestamps by username. Each operation keeps the left operand's timestamps.
 const filterSet = (set, predicate) => Object.fromEntries(Object.entries(set).filter(predicate));
@@ -124,7 +125,10 @@ test('gives each account its relationship in the import', () =>
     const { following, followers } = scenario.later;
     const [, laterImport] = await storeScenario(testDatabase, scenario);
 
-    const page = await getAccountPage(testDatabase.database, getSource('pending', laterImport));
+    const page = await getAccountPage(
+      testDatabase.database,
+      getImportSource('pending', laterImport),
+    );
 
     for (const account of page.accounts) {
       expect(account).toMatchObject({

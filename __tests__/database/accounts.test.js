@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { countAccounts, getAccountPage, getOldestAccount } from '../../database/accounts';
 import { checkProperty, listArbitrary, usernameArbitrary } from './arbitraries';
-import { getSource, openTestDatabase } from './testDatabase';
+import { getImportSource } from '../../utils/imports';
+import { openTestDatabase } from './testDatabase';
 
 /** Orders by `direction * timestamp` with nulls last, and then by username. */
 function sortByDate(list, direction) {
@@ -31,7 +32,7 @@ async function readAllPages(database, source, options) {
 
 async function storeFollowers(followers) {
   const testDatabase = await openTestDatabase();
-  const source = getSource('followers', await testDatabase.storeImport({ followers }));
+  const source = getImportSource('followers', await testDatabase.storeImport({ followers }));
   return { ...testDatabase, source };
 }
 
@@ -46,7 +47,7 @@ describe('paging', () => {
           search: fc.oneof(fc.constant(''), usernameArbitrary),
         },
         async ({ database, storeImport }, { followers, limit, search }) => {
-          const source = getSource('followers', await storeImport({ followers }));
+          const source = getImportSource('followers', await storeImport({ followers }));
 
           expect(await readAllPages(database, source, { sortOrder, limit, search })).toEqual(
             EXPECTED_ORDERS[sortOrder](followers).filter((username) => username.includes(search)),
@@ -62,7 +63,7 @@ describe('paging', () => {
 
   test('skips no account when a row of an earlier page is hidden', async () => {
     const { database, storeImport, hideAccounts, getUsernames } = await openTestDatabase();
-    const source = getSource(
+    const source = getImportSource(
       'nonFollowers',
       await storeImport({ following: { a: 1, b: 1, c: 1 } }),
     );

@@ -3,7 +3,8 @@ import { getCachedEntitlement, saveEntitlement } from '../../database/entitlemen
 import { getReadyImports } from '../../database/imports';
 import { getSettings, updateSettings } from '../../database/settings';
 import { createAccountGenerator } from '../../dev/exports/generateAccounts';
-import { OWNER, getHiddenSource, getSource, openTestDatabase } from './testDatabase';
+import { getImportSource } from '../../utils/imports';
+import { OWNER, getHiddenSource, openTestDatabase } from './testDatabase';
 
 // Enough rows to rebalance many B-tree pages. Whether that leaves a stale copy of a row in a page
 // that stays in use depends on the usernames, so the erasure test runs with several seeds.
@@ -48,7 +49,9 @@ describe('deleteImport', () => {
       { followers: { a: 1 } },
     );
     await deleteImport(database, earlierImport.key);
-    expect(await testDatabase.getUsernames(getSource('followers', laterImport))).toEqual(['a']);
+    expect(await testDatabase.getUsernames(getImportSource('followers', laterImport))).toEqual([
+      'a',
+    ]);
   });
 
   test("keeps the owner's hidden accounts", async () => {

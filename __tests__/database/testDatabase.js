@@ -69,10 +69,4 @@ export async function openTestDatabase() {
   return { connection, database, storeImport, storeImportPair, hideAccounts, getUsernames };
 }
 
-export const getSource = (setName, { ownerUsername, key }) => ({
-  setName,
-  ownerUsername,
-  importKey: key,
-});
-
 export const getHiddenSource = (ownerUsername = OWNER) => ({ setName: 'hidden', ownerUsername });

@@ -93,6 +93,24 @@ test('launch failure', async ({ app, capture }) => {
   await capture('launch-failed');
 });
 
+test('picker failure', async ({ app, page, capture }) => {
+  await page.evaluate(() => {
+    globalThis.devServices.picker.pickFile = () => Promise.reject(new Error('injected failure'));
+  });
+  await app.tap('Import ZIP');
+  await capture('import-error-picker');
+});
+
+test('newer database', async ({ app, page, capture }) => {
+  await page.evaluate(async () => {
+    const connection = await globalThis.devServices.openConnection();
+    await connection.execAsync('PRAGMA user_version = 1000');
+  });
+  await page.reload();
+  await app.expectText('Bothways needs an update');
+  await capture('launch-newer-database');
+});
+
 test('list loading', async ({ app, capture }) => {
   await injectDatabaseFault(app, {
     methodName: 'getAllAsync',

@@ -58,6 +58,18 @@ test('settings', async ({ app, page, capture }) => {
   await capture('settings-delete-confirmation');
 });
 
+test('lapse', async ({ app, page, capture }) => {
+  await app.enablePremium();
+  await app.importSamples('second-account');
+  await app.tap('History');
+  await app.tap(/^Dec 8/);
+  await app.configureBilling({ expiresAt: null });
+  // The browser's equivalent of returning to the foreground.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await app.expectText('This import is locked');
+  await capture('results-locked-after-lapse');
+});
+
 test('share card', async ({ app, page, capture }) => {
   await app.importSamples('first-month');
   await app.tap('Share card');
